@@ -1,0 +1,4 @@
+export * from "./people";
+export * from "./requests";
+export * from "./routes";
+export * from "./stock";
