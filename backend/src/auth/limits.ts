@@ -1,0 +1,93 @@
+import { Refusal } from "@lotbay/contract";
+import ipaddr from "ipaddr.js";
+import {
+  RateLimiterMemory,
+  RateLimiterPostgres,
+  RateLimiterRes,
+  type RateLimiterAbstract,
+} from "rate-limiter-flexible";
+import type { Database } from "../db/connection";
+import type { Parts } from "../parts";
+import { keyedDigest } from "./secrets";
+
+const WINDOW_SECONDS = 15 * 60;
+const FAILURES_PER_ADDRESS = 100;
+const MAILS_PER_ACCOUNT = 20;
+
+/** Counts one use, or refuses with the time to wait. */
+async function spend(limiter: RateLimiterAbstract, key: string): Promise<void> {
+  try {
+    await limiter.consume(key);
+  } catch (outcome) {
+    if (!(outcome instanceof RateLimiterRes)) throw outcome;
+    const retryAfterSeconds = Math.max(1, Math.ceil(outcome.msBeforeNext / 1_000));
+    const minutes = Math.ceil(retryAfterSeconds / 60);
+    const wait = minutes === 1 ? "a minute" : `${minutes} minutes`;
+    throw new Refusal("rate_limited", `Too many tries. Try again in ${wait}.`, {
+      retryAfterSeconds,
+    });
+  }
+}
+
+/** Counts each credential's calls. It guards this server's own capacity, so it is not shared. */
+export function callLimit(callsPerMinute: number): (credential: string) => Promise<void> {
+  const limiter = new RateLimiterMemory({ points: callsPerMinute, duration: 60 });
+  return (credential) => spend(limiter, credential);
+}
+
+/** A limit that all servers share. The limiter itself holds no state. */
+function sharedLimit(db: Database, keyPrefix: string, points: number): RateLimiterPostgres {
+  return new RateLimiterPostgres({
+    storeClient: db.sequelize,
+    storeType: "sequelize",
+    tableName: "rate_limits",
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix,
+    points,
+    duration: WINDOW_SECONDS,
+  });
+}
+
+/** One IPv6 subscriber holds a whole /64. */
+function networkOf(address: string): string {
+  if (!ipaddr.isValid(address)) return address;
+  const bytes = ipaddr.process(address).toByteArray();
+  return bytes.slice(0, 8).join(".");
+}
+
+/**
+ * Runs a sign-in step under its network address's limit. The try is counted first, so that a burst
+ * cannot outrun the count, and given back unless it was a wrong guess, so that a busy office keeps working.
+ */
+export async function limitFailures<Result>(
+  { db, settings }: Parts,
+  address: string,
+  step: () => Promise<Result>
+): Promise<Result> {
+  const limiter = sharedLimit(db, "address", FAILURES_PER_ADDRESS);
+  const key = keyedDigest(settings.appSecret, "address", networkOf(address));
+  await spend(limiter, key);
+  let wasWrong = false;
+  try {
+    return await step();
+  } catch (error) {
+    wasWrong = error instanceof Refusal && [400, 401, 423].includes(error.problem.status);
+    throw error;
+  } finally {
+    if (!wasWrong) await limiter.reward(key);
+  }
+}
+
+export function emailDigest({ settings }: Parts, email: string): string {
+  return keyedDigest(settings.appSecret, "email", email);
+}
+
+/** Codes and invitations are counted apart, so that a flood of codes cannot block the reset that would end it. */
+export function spendMailAllowance(
+  parts: Parts,
+  kind: "code" | "invitation",
+  email: string
+): Promise<void> {
+  return spend(sharedLimit(parts.db, kind, MAILS_PER_ACCOUNT), emailDigest(parts, email));
+}

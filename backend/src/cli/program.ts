@@ -1,0 +1,48 @@
+import { Refusal } from "@lotbay/contract";
+import { Command, CommanderError } from "commander";
+import manifest from "../../package.json" with { type: "json" };
+import { explainFailure } from "../failure";
+import { Actions } from "./context";
+import { addImportCommands } from "./importCommands";
+import { addPeopleCommands } from "./peopleCommands";
+import { addRequestCommands } from "./requestCommands";
+import { addSetupCommands } from "./setupCommands";
+import { addStockCommands } from "./stockCommands";
+import { harmless, type Terminal } from "./terminal";
+
+/** Runs the `lotbay` command and returns its exit code. */
+export async function runLotbay(args: string[], terminal: Terminal): Promise<number> {
+  const program = new Command("lotbay")
+    .description("Runs a warehouse's side of Lotbay: customers, stock, requests and invoices.")
+    .version(manifest.version)
+    .option("--json", "print the result as JSON")
+    .option("--warehouse <code>", "the warehouse to act for, if there are several")
+    .configureHelp({ showGlobalOptions: true })
+    .configureOutput({
+      writeOut: (text) => terminal.stdout.write(text),
+      writeErr: (text) => terminal.stderr.write(text),
+    })
+    .showHelpAfterError("Add --help to see how the command is used.")
+    .exitOverride();
+
+  const actions = new Actions(terminal);
+  addSetupCommands(program, actions);
+  addPeopleCommands(program, actions);
+  addRequestCommands(program, actions);
+  addStockCommands(program, actions);
+  addImportCommands(program, actions);
+
+  try {
+    await program.parseAsync(args, { from: "user" });
+    return actions.exitCode;
+  } catch (error) {
+    if (error instanceof CommanderError) return error.exitCode;
+    const detail = explainFailure(error);
+    terminal.stderr.write(`${harmless(detail)}\n`);
+    if (program.opts().json) {
+      const problem = error instanceof Refusal ? error.problem : { code: "failed", detail };
+      terminal.stdout.write(`${JSON.stringify(problem, null, 2)}\n`);
+    }
+    return 1;
+  }
+}

@@ -1,0 +1,80 @@
+import pg from "pg";
+import { QueryTypes, Sequelize, Transaction } from "sequelize";
+import type { Sql } from "sql-template-tag";
+import { defineModels, type Models } from "../models";
+import { databaseAddress } from "./address";
+
+export interface Database extends Models {
+  sequelize: Sequelize;
+  /** Runs a statement, planned afresh for its values. */
+  query<Row extends object>(statement: Sql, transaction?: Transaction): Promise<Row[]>;
+  /** Runs a hot statement outside any transaction, on a plan that each connection keeps. */
+  prepared<Row extends object>(statement: Sql): Promise<Row[]>;
+  transaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** A transaction in which every read sees the data as it stood at the first. */
+  snapshot<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+}
+
+/** In milliseconds. A server must fail fast; a command may run a long import and wait its turn. */
+const TIME_OUTS = {
+  server: { statement: 15_000, lock: 5_000, idleInTransaction: 60_000, pool: 3_000 },
+  command: { statement: 600_000, lock: 120_000, idleInTransaction: 600_000, pool: 30_000 },
+};
+const POOL_SIZE = 10;
+
+export function openDatabase(url: string, use: keyof typeof TIME_OUTS = "server"): Database {
+  const { ssl, ...address } = databaseAddress(url);
+  const timeOuts = TIME_OUTS[use];
+  const sequelize = new Sequelize({
+    ...address,
+    dialect: "postgres",
+    dialectModule: pg,
+    logging: false,
+    define: { underscored: true, timestamps: false },
+    pool: { max: POOL_SIZE, acquire: timeOuts.pool, idle: 60_000 },
+    dialectOptions: {
+      ssl,
+      application_name: "lotbay",
+      keepAlive: true,
+      connectionTimeoutMillis: timeOuts.pool,
+      statement_timeout: timeOuts.statement,
+      query_timeout: timeOuts.statement + 1_000,
+      lock_timeout: timeOuts.lock,
+      idle_in_transaction_session_timeout: timeOuts.idleInTransaction,
+      // Compiling a plan takes longer than our statements take to run. The lower page cost keeps
+      // a plan made for small customers on the index that the large ones need.
+      options: "-c jit=off -c random_page_cost=1.1 -c DateStyle=ISO",
+    },
+  });
+
+  const statementNames = new Map<string, string>();
+
+  // Sequelize 6 cannot name a statement, so this borrows a connection from its pool.
+  async function prepared<Row extends object>({ text, values }: Sql): Promise<Row[]> {
+    const name = statementNames.get(text) ?? `lotbay_${statementNames.size}`;
+    statementNames.set(text, name);
+    const { connectionManager } = sequelize;
+    const client = (await connectionManager.getConnection({ type: "write" })) as pg.Client;
+    try {
+      const { rows } = await client.query<Row>({ name, text, values });
+      connectionManager.releaseConnection(client);
+      return rows;
+    } catch (error) {
+      const isStillUsable = error instanceof pg.DatabaseError && error.severity === "ERROR";
+      if (isStillUsable) connectionManager.releaseConnection(client);
+      else await connectionManager.destroyConnection(client);
+      throw error;
+    }
+  }
+
+  return {
+    ...defineModels(sequelize),
+    sequelize,
+    prepared,
+    query: ({ text, values }, transaction) =>
+      sequelize.query(text, { bind: values, type: QueryTypes.SELECT, transaction }),
+    transaction: (work) => sequelize.transaction(work),
+    snapshot: (work) =>
+      sequelize.transaction({ isolationLevel: Transaction.ISOLATION_LEVELS.REPEATABLE_READ }, work),
+  };
+}

@@ -1,0 +1,60 @@
+import ExcelJS from "exceljs";
+import { once } from "node:events";
+import { createWriteStream } from "node:fs";
+import type { ExportColumn, ExportDocument, ExportRow } from "./document";
+
+const CELL_FORMATS = { text: "@", number: "#,##0", day: "yyyy-mm-dd", time: "yyyy-mm-dd hh:mm" };
+
+export async function writeDocument(document: ExportDocument, path: string): Promise<void> {
+  const stream = createWriteStream(path);
+  await once(stream, "open");
+  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true });
+  workbook.creator = "Lotbay";
+
+  // A string is always stored as text, so nothing that a user typed can become a formula.
+  function cell(row: ExportRow, { key, kind }: ExportColumn): ExcelJS.CellValue {
+    const value = row[key];
+    if (value === "" || value === null || value === undefined) return null;
+    if (kind === "day") return new Date(value);
+    return kind === "time" ? new Date(`${document.showTime(String(value))}Z`) : value;
+  }
+
+  try {
+    for (const { name, columns, pages, total } of document.tables) {
+      const sheet = workbook.addWorksheet(name, { views: [{ state: "frozen", ySplit: 1 }] });
+      const styles = columns.map(({ kind }) => ({ numFmt: CELL_FORMATS[kind ?? "text"] }));
+      const boldStyles = columns.map(({ kind }, index): Partial<ExcelJS.Style> => ({
+        ...styles[index],
+        font: { bold: true },
+        alignment: { horizontal: kind ? "right" : "left" },
+      }));
+      sheet.columns = columns.map(({ width }, index) => ({
+        width: width + 2,
+        style: styles[index],
+      }));
+
+      const addRow = (values: ExcelJS.CellValue[], cellStyles: Partial<ExcelJS.Style>[]): void => {
+        const row = sheet.addRow(values);
+        // The library recognises a style that it has seen by identity, and rebuilds any other.
+        cellStyles.forEach((style, index) => (row.getCell(index + 1).style = style));
+        row.commit();
+      };
+      const cells = (row: ExportRow): ExcelJS.CellValue[] =>
+        columns.map((column) => cell(row, column));
+
+      addRow(
+        columns.map(({ header }) => header),
+        boldStyles
+      );
+      for await (const rows of pages()) for (const row of rows) addRow(cells(row), styles);
+      if (total) addRow(cells(total), boldStyles);
+      sheet.commit();
+    }
+
+    const about = workbook.addWorksheet("About");
+    for (const line of [document.title, ...document.notes]) about.addRow([line]).commit();
+    await workbook.commit();
+  } finally {
+    stream.destroy();
+  }
+}
