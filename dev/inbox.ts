@@ -16,6 +16,8 @@ export interface Inbox {
   mails: ReceivedMail[];
   /** "refusing" turns connections away; "hanging" accepts them and never answers. */
   state: "working" | "refusing" | "hanging";
+  /** Addresses that it refuses for good. */
+  closedMailboxes: Set<string>;
   mailsTo(address: string): ReceivedMail[];
   /** The sign-in code, or the invitation's link, in the newest mail to this address that has one. */
   codeFor(address: string): string;
@@ -36,6 +38,10 @@ export async function openInbox(
       if (inbox.state === "working") proceed();
       if (inbox.state === "refusing")
         proceed(Object.assign(new Error("Down"), { responseCode: 421 }));
+    },
+    onRcptTo({ address }, _session, proceed) {
+      if (!inbox.closedMailboxes.has(address)) return proceed();
+      proceed(Object.assign(new Error(`<${address}>: no such mailbox`), { responseCode: 550 }));
     },
     onData(stream, session, done) {
       simpleParser(stream).then(({ subject = "", text = "", html }) => {
@@ -66,6 +72,7 @@ export async function openInbox(
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     mails: [],
     state: "working",
+    closedMailboxes: new Set(),
     mailsTo: (address) => inbox.mails.filter(({ recipients }) => recipients.includes(address)),
     codeFor: (address) => newestMatch(address, /^\d{6}$/m),
     linkFor: (address) => newestMatch(address, /^\S+#token=\S+$/m),
