@@ -1,9 +1,9 @@
-import ipaddr from "ipaddr.js";
 import { existsSync, readFileSync } from "node:fs";
 import { createSecureContext } from "node:tls";
 import { z } from "zod";
 import { databaseAddress } from "./db/address";
 import { isLoopback } from "./loopback";
+import { smtpOptions } from "./mail/smtpOptions";
 
 export interface Settings {
   databaseUrl: string;
@@ -36,10 +36,20 @@ function succeeds(attempt: () => unknown): boolean {
 }
 
 function url(protocol: RegExp, example: string): z.ZodType<string> {
-  return required.refine((value) => URL.canParse(value) && protocol.test(new URL(value).protocol), {
+  const fits = (address: URL): boolean =>
+    protocol.test(address.protocol) && address.hostname !== "";
+  return required.refine((value) => URL.canParse(value) && fits(new URL(value)), {
     error: `must be an address such as ${example}`,
     abort: true,
   });
+}
+
+function wholeNumber(least: number, most: number, error: string): z.ZodType<number> {
+  return z
+    .string()
+    .regex(/^\d+$/, error)
+    .transform(Number)
+    .refine((value) => value >= least && value <= most, error);
 }
 
 const pemFile = z
@@ -48,11 +58,9 @@ const pemFile = z
   .transform((path) => readFileSync(path))
   .optional();
 
+const proxyName = z.union([z.literal("loopback"), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 const namesProxy = (entry: string): boolean =>
-  entry === "loopback" ||
-  (/[.:]/.test(entry) &&
-    !entry.endsWith("/0") &&
-    (ipaddr.isValid(entry) || ipaddr.isValidCIDR(entry)));
+  proxyName.safeParse(entry).success && !entry.endsWith("/0");
 
 const databaseSchema = z.object({
   DATABASE_URL: required.refine(
@@ -62,7 +70,10 @@ const databaseSchema = z.object({
 });
 
 const settingsSchema = databaseSchema.extend({
-  SMTP_URL: url(/^smtps?:$/, "smtps://user:password@mail.example.com"),
+  SMTP_URL: url(/^smtps?:$/, "smtps://user:password@mail.example.com").refine(
+    (value) => succeeds(() => smtpOptions(value)),
+    "must write a % in its user or password as %25"
+  ),
   MAIL_FROM: required.regex(
     /^([^<>\r\n]*<[^\s@<>]+@[^\s@<>]+>|[^\s@<>]+@[^\s@<>]+)$/,
     "must be a sender such as Lotbay <stock@example.com>"
@@ -73,7 +84,7 @@ const settingsSchema = databaseSchema.extend({
     .refine((value) => value.href === `${value.origin}/`, "must have no path"),
   APP_SECRET: required.min(32, "must have 32 characters or more"),
   HOST: z.string().default("127.0.0.1"),
-  PORT: z.coerce.number("must be a port number").int().min(0).max(65_535).default(4000),
+  PORT: wholeNumber(0, 65_535, "must be a port number").default(4000),
   TLS_CERT_FILE: pemFile,
   TLS_KEY_FILE: pemFile,
   TRUST_PROXY: z
@@ -81,7 +92,11 @@ const settingsSchema = databaseSchema.extend({
     .transform((list) => list.split(",").map((entry) => entry.trim()))
     .refine((list) => list.every(namesProxy), "must list the proxy's addresses, or be loopback")
     .optional(),
-  CALLS_PER_MINUTE: z.coerce.number("must be a whole number above 0").int().min(1).default(1_200),
+  CALLS_PER_MINUTE: wholeNumber(
+    1,
+    Number.MAX_SAFE_INTEGER,
+    "must be a whole number above 0"
+  ).default(1_200),
   LOG_LEVEL: z.enum(["info", "warn", "error"], "must be info, warn or error").default("info"),
   COMMAND_LOG_FILE: z.string().optional(),
 });

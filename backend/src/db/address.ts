@@ -18,7 +18,7 @@ export function databaseAddress(url: string): DatabaseAddress {
   const host = given.host?.replace(/^\[|\]$/g, "") || "localhost";
   const username = given.user || userInfo().username;
   const isLocal = host.startsWith("/") || isLoopback(host);
-  const asksForTls = /^(require|verify)/.test(String(given.sslmode));
+  const asksForTls = given.ssl === true || /^(require|verify)/.test(String(given.sslmode));
   const { ca, cert, key } = typeof given.ssl === "object" ? given.ssl : {};
 
   return {

@@ -1,37 +1,15 @@
 import { Refusal } from "@lotbay/contract";
 import type { Settings } from "../config";
-import { isLoopback } from "../loopback";
 import type { Parts } from "../parts";
 import { letterHtml, letterText, type Letter } from "./letter";
+import { smtpOptions } from "./smtpOptions";
 
 export interface Mailer {
   send(to: string, letter: Letter): Promise<void>;
 }
 
-const TIME_OUT_MS = 5_000;
-
 export function createSmtpMailer(settings: Pick<Settings, "smtpUrl" | "mailFrom">): Mailer {
-  // The URL is read here and not by Nodemailer, whose URL options could switch verification off.
-  const url = new URL(settings.smtpUrl);
-  const secure = url.protocol === "smtps:";
-  const needsTls =
-    secure || !isLoopback(url.hostname) || url.searchParams.get("requireTLS") === "true";
-  const options = {
-    host: url.hostname.replace(/^\[|\]$/g, ""),
-    port: Number(url.port || (secure ? 465 : 587)),
-    secure,
-    requireTLS: needsTls,
-    // A relay on this machine may go unencrypted, so its self-signed certificate is no worse.
-    tls: { rejectUnauthorized: needsTls },
-    auth: url.username
-      ? { user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password) }
-      : undefined,
-    dnsTimeout: TIME_OUT_MS,
-    connectionTimeout: TIME_OUT_MS,
-    greetingTimeout: TIME_OUT_MS,
-    socketTimeout: TIME_OUT_MS * 2,
-  };
-
+  const options = smtpOptions(settings.smtpUrl);
   return {
     async send(to, letter) {
       const { createTransport } = await import("nodemailer");
@@ -48,10 +26,16 @@ export function createSmtpMailer(settings: Pick<Settings, "smtpUrl" | "mailFrom"
   };
 }
 
+// A server that will not relay for us says so in answer to the recipient too (status 5.7.x).
+const REFUSES_US = /^\d{3}[ -]5\.7\.\d|relay(ing)? (access )?(denied|not)|unable to relay/i;
+
 /** Whether the mail server refused this recipient for good, so that trying again is pointless. */
 export function isUndeliverable(error: unknown): boolean {
-  const { command, responseCode } = error as { command?: string; responseCode?: number };
-  return command === "RCPT TO" && Number(responseCode) >= 550;
+  const { command, responseCode, response, rejected } = (error ?? {}) as Record<string, unknown>;
+  // Nodemailer turns some malformed addresses away itself. The server answers 501 to the others.
+  if (command === "API") return rejected !== undefined;
+  const isFinal = responseCode === 501 || Number(responseCode) >= 550;
+  return command === "RCPT TO" && isFinal && !REFUSES_US.test(String(response));
 }
 
 /** Sends mail that a caller is waiting for, and refuses the call when it cannot leave. */
