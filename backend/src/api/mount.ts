@@ -16,7 +16,8 @@ export interface Download {
 
 export interface Call<Caller> {
   caller: Caller;
-  request: Request;
+  /** The network address of a caller who has no credential. */
+  address: Caller extends undefined ? string : unknown;
   notes: CallNotes;
 }
 
@@ -36,10 +37,14 @@ export interface Door<Caller> {
   prefix: string;
   bodyLimit: string;
   identify(bearerToken: string, notes: CallNotes): Promise<Caller>;
+  /** Told of each change once it is made, even if the caller has hung up. */
+  onChange?(change: CallNotes & { action: string; params: object; resultId?: string }): void;
 }
 
 const pathValue = requiredText(LIMITS.code, "Give a value");
-const keyHeader = z.object({ "Idempotency-Key": requiredText(255, "Give a value").optional() });
+export const keyHeader = z.object({
+  "Idempotency-Key": requiredText(255, "Give a value").optional(),
+});
 
 function checkParams(route: RouteSpec, params: Request["params"]): void {
   if (Object.values(params).every((value) => pathValue.safeParse(value).success)) return;
@@ -77,6 +82,8 @@ export function mountRoutes<Routes extends RouteTable, Caller>(
       const notes = notesOf(response);
       notes.route = path;
       const [, token = ""] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "") ?? [];
+      // Read before anything is awaited, since a socket that has closed no longer knows its peer.
+      const address = route.open && (request.ip ?? "");
       const caller = route.open ? undefined : await door.identify(token, notes);
 
       const { params } = request;
@@ -89,8 +96,15 @@ export function mountRoutes<Routes extends RouteTable, Caller>(
           "Idempotency-Key"
         ];
 
-      const answer = await handle({ caller, request, notes, params, query, body, idempotencyKey });
-      if (route.method !== "get") notes.params = params;
+      const answer = await handle({ caller, address, notes, params, query, body, idempotencyKey });
+      if (route.method !== "get") {
+        door.onChange?.({
+          ...notes,
+          action: name,
+          params,
+          resultId: (answer as { id?: string })?.id,
+        });
+      }
       response.statusCode = route.status ?? 200;
       if (route.file) return sendFile(response, route.file, answer as Download);
       if (!route.answer) return void response.end();

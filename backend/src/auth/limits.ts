@@ -7,11 +7,15 @@ import {
   type RateLimiterAbstract,
 } from "rate-limiter-flexible";
 import type { Database } from "../db/connection";
+import type { Letter } from "../mail/letter";
+import { sendNow } from "../mail/mailer";
 import type { Parts } from "../parts";
+import { queuesByKey } from "./queues";
 import { keyedDigest } from "./secrets";
 
 const WINDOW_SECONDS = 15 * 60;
 const FAILURES_PER_ADDRESS = 100;
+const STEPS_AT_ONCE_PER_ADDRESS = 8;
 const MAILS_PER_ACCOUNT = 20;
 
 /** Counts one use, or refuses with the time to wait. */
@@ -57,37 +61,65 @@ function networkOf(address: string): string {
 }
 
 /**
- * Runs a sign-in step under its network address's limit. The try is counted first, so that a burst
- * cannot outrun the count, and given back unless it was a wrong guess, so that a busy office keeps working.
+ * Runs a step under a limit on some of its outcomes. The use is counted first, so that a burst cannot
+ * outrun the count, and given back when it was refused or `counts` says no.
  */
-export async function limitFailures<Result>(
+async function spendOn<Result>(
+  limiter: RateLimiterAbstract,
+  key: string,
+  step: () => Promise<Result>,
+  counts: (outcome: PromiseSettledResult<Result>) => boolean
+): Promise<Result> {
+  await spend(limiter, key).catch(async (error: unknown) => {
+    if (error instanceof Refusal) await limiter.reward(key);
+    throw error;
+  });
+  const running = step();
+  const [outcome] = await Promise.allSettled([running]);
+  if (!counts(outcome)) await limiter.reward(key);
+  return running;
+}
+
+function isWrongGuess(outcome: PromiseSettledResult<unknown>): boolean {
+  return (
+    outcome.status === "rejected" &&
+    outcome.reason instanceof Refusal &&
+    [400, 401, 423].includes(outcome.reason.problem.status)
+  );
+}
+
+// Steps under way count until they prove right, so a whole office at once must take turns.
+const inAddressTurn = queuesByKey(STEPS_AT_ONCE_PER_ADDRESS);
+
+/** Runs a step that tests a secret, under the limit on its network address's failures. */
+export function limitFailures<Result>(
   { db, settings }: Parts,
   address: string,
   step: () => Promise<Result>
 ): Promise<Result> {
   const limiter = sharedLimit(db, "address", FAILURES_PER_ADDRESS);
   const key = keyedDigest(settings.appSecret, "address", networkOf(address));
-  await spend(limiter, key);
-  let wasWrong = false;
-  try {
-    return await step();
-  } catch (error) {
-    wasWrong = error instanceof Refusal && [400, 401, 423].includes(error.problem.status);
-    throw error;
-  } finally {
-    if (!wasWrong) await limiter.reward(key);
-  }
+  return inAddressTurn(key, () => spendOn(limiter, key, step, isWrongGuess));
 }
 
 export function emailDigest({ settings }: Parts, email: string): string {
   return keyedDigest(settings.appSecret, "email", email);
 }
 
-/** Codes and invitations are counted apart, so that a flood of codes cannot block the reset that would end it. */
-export function spendMailAllowance(
+/**
+ * Mails a code or an invitation under its account's limit, which counts only mail that left.
+ * The two are counted apart, so that a flood of codes cannot block the reset that would end it.
+ */
+export function sendWithinLimit(
   parts: Parts,
   kind: "code" | "invitation",
-  email: string
+  email: string,
+  letter: Letter
 ): Promise<void> {
-  return spend(sharedLimit(parts.db, kind, MAILS_PER_ACCOUNT), emailDigest(parts, email));
+  return spendOn(
+    sharedLimit(parts.db, kind, MAILS_PER_ACCOUNT),
+    emailDigest(parts, email),
+    () => sendNow(parts, email, letter),
+    ({ status }) => status === "fulfilled"
+  );
 }

@@ -1,12 +1,14 @@
-import { PASSWORD_LOCK, Refusal } from "@lotbay/contract";
+import { PASSWORD_LOCK, Refusal, type Credentials } from "@lotbay/contract";
 import dayjs from "dayjs";
 import type { Transaction } from "sequelize";
 import sql from "sql-template-tag";
 import type { Parts } from "../parts";
 import { emailDigest } from "./limits";
+import { passwordMatches } from "./passwords";
+import { queuesByKey } from "./queues";
 
 /** Counts a try before its password is looked at, so that guesses sent at once cannot pass the limit. */
-export async function countPasswordTry(parts: Parts, email: string): Promise<void> {
+async function countPasswordTry(parts: Parts, email: string): Promise<void> {
   const now = parts.clock();
   const expiresAt = dayjs(now).add(PASSWORD_LOCK.minutes, "minute").toDate();
   const [counted] = await parts.db.query<{ tries: number; expiresAt: Date }>(sql`
@@ -31,4 +33,21 @@ export async function forgetPasswordTries(
 ): Promise<void> {
   const where = { emailDigest: emailDigest(parts, email) };
   await parts.db.PasswordTries.destroy({ where, transaction });
+}
+
+// Tries under way count until they prove right, so colleagues who share a login take turns.
+const inEmailTurn = queuesByKey(1);
+
+/** Whether this is the password behind `storedHash`. Refuses while the email is locked. */
+export function tryPassword(
+  parts: Parts,
+  { email, password }: Credentials,
+  storedHash: string | null
+): Promise<boolean> {
+  return inEmailTurn(email, async () => {
+    await countPasswordTry(parts, email);
+    const isRight = await passwordMatches(storedHash, password);
+    if (isRight) await forgetPasswordTries(parts, email);
+    return isRight;
+  });
 }

@@ -1,5 +1,6 @@
 import { invalidField } from "@lotbay/contract";
 import { hash, verify } from "@node-rs/argon2";
+import { isEasilyGuessed } from "./guessability";
 
 // The library's algorithm is Argon2id unless told otherwise.
 const COST = { memoryCost: 19 * 1_024, timeCost: 2, parallelism: 1 };
@@ -14,28 +15,17 @@ export function passwordMatches(storedHash: string | null, password: string): Pr
   return verify(storedHash ?? NOBODYS_HASH, asTyped(password));
 }
 
-let commonPasswords: Set<string> | undefined;
-
-async function isEasilyGuessed(password: string, email: string): Promise<boolean> {
-  const { dictionary } = await import("@zxcvbn-ts/language-common");
-  const common = (commonPasswords ??= new Set([...dictionary["passwords-common"], "lotbay"]));
-  const whole = password.toLowerCase();
-  // Few listed passwords are long enough by themselves: people repeat them or add a number.
-  const repeated = /^(.+?)\1+$/su.exec(whole)?.[1] ?? whole;
-  const withoutEnding = whole.replace(/[\d!?.@#$*]+$/, "");
-  return (
-    repeated.length <= 4 ||
-    [whole, repeated, withoutEnding].some((form) => common.has(form) || form === email)
-  );
-}
-
-/** Hashes a password that a user chose, or refuses it in the name of `field`. */
+/**
+ * Hashes a password that a user chose, or refuses it in the name of `field`.
+ * `workplaceNames` are those of the user's company and warehouse.
+ */
 export async function hashChosenPassword(
   password: string,
   email: string,
-  field: string
+  field: string,
+  workplaceNames: string[] = []
 ): Promise<string> {
-  if (await isEasilyGuessed(password, email)) {
+  if (await isEasilyGuessed(asTyped(password), [email, ...workplaceNames].map(asTyped))) {
     throw invalidField(field, "That password is too common. Try a few unrelated words.");
   }
   return hash(asTyped(password), COST);

@@ -6,8 +6,6 @@ import type { Logger } from "pino";
 export interface CallNotes {
   requestId: string;
   route?: string;
-  /** The ids in the path, noted only once they have proved to be ids. */
-  params?: object;
   userId?: string;
   warehouseId?: string;
   keyId?: string;
@@ -18,16 +16,20 @@ export function notesOf(response: Response): CallNotes {
   return response.locals as CallNotes;
 }
 
-/** Gives each call an id, and writes one line when it has been answered. */
+/** Gives each call an id, and writes one line when it has been answered or its caller has left. */
 export function logCalls(log: Logger): RequestHandler {
-  return (request, response, next) => {
+  return function logCall(request, response, next) {
     const startedAt = performance.now();
     const notes = notesOf(response);
     notes.requestId = randomUUID();
     response.setHeader("X-Request-Id", notes.requestId);
-    response.on("finish", () => {
+    response.on("close", () => {
       const ms = Math.round(performance.now() - startedAt);
-      log.info({ method: request.method, ...notes, status: response.statusCode, ms }, "call");
+      const status = response.headersSent ? response.statusCode : undefined;
+      log.info(
+        { method: request.method, ...notes, status, ms },
+        status ? "call" : "call abandoned"
+      );
     });
     next();
   };

@@ -3,7 +3,10 @@ import { CODE_RULES, LIMITS } from "../limits";
 import { MAIL_PREFERENCES } from "../statuses";
 import { characterCount, emailField, instantField } from "./fields";
 
-const typedPassword = z.string("Enter your password").min(1, "Enter your password").max(1_024);
+const typedPassword = z
+  .string("Enter your password")
+  .min(1, "Enter your password")
+  .max(1_024, "That is too long to be your password");
 
 export const newPasswordField = z
   .string("Enter a password")
@@ -14,7 +17,8 @@ export const newPasswordField = z
   .refine(
     (password) => characterCount(password) <= LIMITS.password,
     `Use at most ${LIMITS.password} characters`
-  );
+  )
+  .meta({ minLength: LIMITS.passwordMin, maxLength: LIMITS.password });
 
 const secret = z.string().min(1).max(200);
 const ENTER_CODE = `Enter the ${CODE_RULES.digits}-digit code`;

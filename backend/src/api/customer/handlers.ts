@@ -10,7 +10,12 @@ import {
   setPassword,
 } from "../../services/accounts/passwords";
 import { endSignIn, signOutEverywhere } from "../../services/accounts/sessions";
-import { enterCode, resendCode, startSignIn } from "../../services/accounts/signIn";
+import {
+  checkCredentials,
+  enterCode,
+  openChallenge,
+  resendCode,
+} from "../../services/accounts/signIn";
 import { readDashboard } from "../../services/dashboard";
 import { listBatches, proposeForProduct, readBatch } from "../../services/inventory/batches";
 import { listMovements } from "../../services/inventory/movements";
@@ -25,18 +30,23 @@ import { readCharts } from "../../services/statement/charts";
 import type { Call, Handlers } from "../mount";
 
 export function customerHandlers(parts: Parts): Handlers<typeof customerRoutes, UserCaller> {
-  /** A step that tests a secret: it runs under the address's limit, and logs its outcome under the call's id. */
+  /** Parts that log under the call's id. */
+  const during = ({ notes }: Call<unknown>): Parts => ({
+    ...parts,
+    log: parts.log.child({ requestId: notes.requestId }),
+  });
+
+  /** A step that tests a secret. It sends no mail, since its address's other steps wait for it. */
   function guessable<Body, Result>(step: (parts: Parts, body: Body) => Promise<Result>) {
-    return ({ request, notes, body }: Call<undefined> & { body: Body }): Promise<Result> => {
-      const log = parts.log.child({ requestId: notes.requestId });
-      return limitFailures(parts, request.ip ?? "", () => step({ ...parts, log }, body));
-    };
+    return (call: Call<undefined> & { body: Body }): Promise<Result> =>
+      limitFailures(parts, call.address, () => step(during(call), call.body));
   }
 
   return {
-    startSignIn: guessable(startSignIn),
+    startSignIn: async (call) =>
+      openChallenge(during(call), await guessable(checkCredentials)(call)),
     enterCode: guessable(enterCode),
-    resendCode: guessable(resendCode),
+    resendCode: (call) => resendCode(during(call), call.body),
     setPassword: guessable(setPassword),
     signOut: ({ caller }) => endSignIn(parts, caller),
     signOutEverywhere: ({ caller }) => signOutEverywhere(parts, caller.userId),

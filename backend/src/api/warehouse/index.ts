@@ -21,6 +21,7 @@ export function mountWarehouseApi(router: IRouter, parts: Parts): void {
       await spendCall(warehouse.keyId);
       return warehouse;
     },
+    onChange: (change) => parts.log.info(change, "operator action"),
   };
   mountRoutes(router, door, warehouseRoutes, warehouseHandlers(parts));
 }

@@ -20,7 +20,7 @@ export function presentDeletion({ id, status, createdAt }: DeletionRequestRow): 
 
 export function requestDeletion(
   parts: Parts,
-  { userId, customerId }: UserCaller
+  { userId, customerId }: Pick<UserCaller, "userId" | "customerId">
 ): Promise<DeletionRequest> {
   return parts.db.transaction(async (transaction) => {
     const [deletion, isNew] = await parts.db.DeletionRequest.findCreateFind({

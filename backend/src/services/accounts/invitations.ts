@@ -1,12 +1,12 @@
-import { Refusal } from "@lotbay/contract";
+import { invalidField, Refusal } from "@lotbay/contract";
 import type { CustomerUser } from "@lotbay/contract/warehouse";
 import dayjs from "dayjs";
 import { Op } from "sequelize";
 import type { WarehouseCaller } from "../../auth/callers";
-import { emailDigest, spendMailAllowance } from "../../auth/limits";
+import { emailDigest, sendWithinLimit } from "../../auth/limits";
 import { newSecret, sha256 } from "../../auth/secrets";
 import { invitationLetter } from "../../mail/accountLetters";
-import { sendNow } from "../../mail/mailer";
+import { isUndeliverable } from "../../mail/mailer";
 import type { CustomerRow } from "../../models";
 import type { Parts } from "../../parts";
 import { customerByCode } from "../customers";
@@ -14,6 +14,7 @@ import { presentUser, userOfWarehouse, type UserReference } from "./users";
 
 const FIRST_LINK = { hours: 7 * 24, words: "7 days" };
 const RESET_LINK = { hours: 24, words: "24 hours" };
+const DEACTIVATED = "This user is deactivated. Activate them first.";
 
 /** Where an email stands with a customer. Only "new" and "lapsed" people need an invitation. */
 export type Standing = "new" | "lapsed" | "invited" | "joined" | "inactive" | "erased" | "taken";
@@ -46,9 +47,7 @@ export async function inviteUser(
   const { db, settings } = parts;
   const standing = await standingOf(parts, customer.id, email);
   if (standing === "taken") throw new Refusal("email_taken");
-  if (standing === "inactive") {
-    throw new Refusal("wrong_status", "This user is deactivated. Activate them first.");
-  }
+  if (standing === "inactive") throw new Refusal("wrong_status", DEACTIVATED);
 
   const token = newSecret();
   const isReset = standing === "joined";
@@ -60,18 +59,23 @@ export async function inviteUser(
     isReset,
     lifetime: lifetime.words,
   });
-  await spendMailAllowance(parts, "invitation", email);
   // Sent first, so that a mail that cannot leave changes nothing.
-  await sendNow(parts, email, letter);
+  await sendWithinLimit(parts, "invitation", email, letter).catch((error: Error) => {
+    if (!isUndeliverable(error.cause)) throw error;
+    throw invalidField("email", "The mail server refuses this address. Check its spelling.");
+  });
 
   return db.transaction(async (transaction) => {
     const now = parts.clock();
     const [user] = await db.User.findCreateFind({
       where: { email },
       defaults: { customerId: customer.id, createdAt: now },
+      lock: transaction.LOCK.NO_KEY_UPDATE,
       transaction,
     });
+    // Either may have come about while the mail was on its way.
     if (user.customerId !== customer.id) throw new Refusal("email_taken");
+    if (!user.active) throw new Refusal("wrong_status", DEACTIVATED);
     await db.Invitation.upsert(
       {
         userId: user.id,

@@ -4,12 +4,18 @@ import dayjs from "dayjs";
 import { setTimeout as pause } from "node:timers/promises";
 import { Op } from "sequelize";
 import type { UserCaller } from "../../auth/callers";
-import { countPasswordTry, forgetPasswordTries } from "../../auth/passwordLock";
-import { hashChosenPassword, passwordMatches } from "../../auth/passwords";
+import { forgetPasswordTries, tryPassword } from "../../auth/passwordLock";
+import { hashChosenPassword } from "../../auth/passwords";
 import { sha256 } from "../../auth/secrets";
 import type { Parts } from "../../parts";
+import { customerAndWarehouse } from "../customers";
 import { recordUserEvent } from "../events/record";
 import { endSignIns } from "./sessions";
+
+async function workplaceNames(parts: Parts, customerId: string): Promise<string[]> {
+  const { customer, warehouse } = await customerAndWarehouse(parts, customerId);
+  return [customer.companyName, warehouse.name];
+}
 
 export async function setPassword(parts: Parts, { token, password }: FirstPassword): Promise<void> {
   const { db } = parts;
@@ -19,7 +25,8 @@ export async function setPassword(parts: Parts, { token, password }: FirstPasswo
   if (!user?.email) throw new Refusal("link_expired");
 
   const { email } = user;
-  const passwordHash = await hashChosenPassword(password, email, "password");
+  const names = await workplaceNames(parts, user.customerId);
+  const passwordHash = await hashChosenPassword(password, email, "password", names);
   await db.transaction(async (transaction) => {
     await endSignIns(parts, transaction, user.id);
     const isFirstUse = (await db.Invitation.destroy({ where, transaction })) === 1;
@@ -41,11 +48,11 @@ export async function changePassword(
   const wrongPassword = invalidField("currentPassword", "That is not your current password");
 
   // Counted like a sign-in, or a borrowed phone would allow unlimited guesses.
-  await countPasswordTry(parts, email);
-  if (!(await passwordMatches(user.passwordHash, currentPassword))) throw wrongPassword;
-  await forgetPasswordTries(parts, email);
+  const credentials = { email, password: currentPassword };
+  if (!(await tryPassword(parts, credentials, user.passwordHash))) throw wrongPassword;
 
-  const passwordHash = await hashChosenPassword(newPassword, email, "newPassword");
+  const names = await workplaceNames(parts, user.customerId);
+  const passwordHash = await hashChosenPassword(newPassword, email, "newPassword", names);
   await db.transaction(async (transaction) => {
     const where = { id: user.id, passwordHash: user.passwordHash };
     const lock = transaction.LOCK.NO_KEY_UPDATE;

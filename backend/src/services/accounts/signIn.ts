@@ -1,12 +1,10 @@
-import { CODE_RULES, Refusal, type CodeEntry, type Credentials } from "@lotbay/contract";
+import { CODE_RULES, found, Refusal, type CodeEntry, type Credentials } from "@lotbay/contract";
 import dayjs from "dayjs";
 import { Op, type Transaction } from "sequelize";
-import { spendMailAllowance } from "../../auth/limits";
-import { countPasswordTry, forgetPasswordTries } from "../../auth/passwordLock";
-import { passwordMatches } from "../../auth/passwords";
+import { sendWithinLimit } from "../../auth/limits";
+import { tryPassword } from "../../auth/passwordLock";
 import { keyedDigest, newCode, newSecret, sha256 } from "../../auth/secrets";
 import { codeLetter } from "../../mail/accountLetters";
-import { sendNow } from "../../mail/mailer";
 import type { ChallengeRow, Stored, UserRow } from "../../models";
 import type { Parts } from "../../parts";
 import { recordUserEvent } from "../events/record";
@@ -22,25 +20,29 @@ function codeDigest({ settings }: Parts, challengeId: string, code: string): str
   return keyedDigest(settings.appSecret, "code", `${challengeId}:${code}`);
 }
 
-export async function startSignIn(
-  parts: Parts,
-  { email, password }: Credentials
-): Promise<{ challengeId: string }> {
-  const { db, log } = parts;
-  await countPasswordTry(parts, email);
-  const user = await db.User.findOne({ where: { email }, raw: true });
-  const isRight = await passwordMatches(user?.passwordHash ?? null, password);
-  if (!user?.active || !isRight) {
-    log.warn({ userId: user?.id }, "sign-in: wrong credentials");
-    throw new Refusal("wrong_credentials");
+/** The user whose email and password these are. Unknown and inactive emails get the same work and answer. */
+export async function checkCredentials(parts: Parts, credentials: Credentials): Promise<UserRow> {
+  const where = { email: credentials.email };
+  const user = await parts.db.User.findOne({ where, raw: true });
+  try {
+    const isRight = await tryPassword(parts, credentials, user?.active ? user.passwordHash : null);
+    if (!user || !isRight) throw new Refusal("wrong_credentials");
+    if (user.lockedAt) throw new Refusal("account_locked", LOCKED_BY_CODES);
+    return user;
+  } catch (error) {
+    if (error instanceof Refusal) {
+      parts.log.warn({ userId: user?.id, problem: error.problem.code }, "sign-in: refused");
+    }
+    throw error;
   }
-  await forgetPasswordTries(parts, email);
-  if (user.lockedAt) throw new Refusal("account_locked", LOCKED_BY_CODES);
+}
 
-  await spendMailAllowance(parts, "code", email);
+/** Mails a code to a user who has given their password. */
+export async function openChallenge(parts: Parts, user: UserRow): Promise<{ challengeId: string }> {
+  const { db, log } = parts;
   const challengeId = newSecret();
   const code = newCode();
-  await sendNow(parts, email, codeLetter(code));
+  await sendWithinLimit(parts, "code", found(user.email), codeLetter(code));
 
   await db.transaction(async (transaction) => {
     // The password may have been changed while the mail was on its way.
@@ -147,14 +149,22 @@ export async function resendCode(
       const retryAfterSeconds = CODE_RULES.resendAfterSeconds - waited;
       throw new Refusal("resend_too_soon", undefined, { retryAfterSeconds });
     }
-    const { codeDigest, sentAt, resends } = challenge;
-    await challenge.update({ ...replacement, resends: resends + 1 }, { transaction });
-    return { before: { codeDigest, sentAt, resends }, email };
+    const { codeDigest, sentAt, resends, expiresAt } = challenge;
+    // A late code still gets the time that its mail promises.
+    const codeEnd = dayjs(replacement.sentAt).add(CODE_RULES.lifetimeSeconds, "second").toDate();
+    await challenge.update(
+      {
+        ...replacement,
+        resends: resends + 1,
+        expiresAt: codeEnd > expiresAt ? codeEnd : expiresAt,
+      },
+      { transaction }
+    );
+    return { before: { codeDigest, sentAt, resends, expiresAt }, email };
   });
 
   try {
-    await spendMailAllowance(parts, "code", email);
-    await sendNow(parts, email, codeLetter(code));
+    await sendWithinLimit(parts, "code", email, codeLetter(code));
   } catch (error) {
     // No new code left, so the one that the user may still receive stays good.
     const where = { idHash: sha256(challengeId), codeDigest: replacement.codeDigest };
