@@ -23,7 +23,7 @@ export const noSuchRoute: RequestHandler = () => {
 
 export function answerWithProblem(log: Logger): ErrorRequestHandler {
   // Express knows an error handler by its four parameters.
-  return (fault, _request, response, _next) => {
+  return function sendProblem(fault, _request, response, _next) {
     const { problem } = asRefusal(fault);
     const notes = notesOf(response);
     notes.problem = problem.code;
@@ -32,6 +32,10 @@ export function answerWithProblem(log: Logger): ErrorRequestHandler {
     }
     if (response.headersSent) return void response.destroy();
 
+    // A file that was about to be sent has set these for itself.
+    response.removeHeader("Content-Encoding");
+    response.removeHeader("Content-Disposition");
+    response.setHeader("Cache-Control", "no-store");
     const wait = problem.retryAfterSeconds ?? (problem.status === 503 ? 5 : undefined);
     if (wait) response.setHeader("Retry-After", wait);
     if (problem.status === 401) response.setHeader("WWW-Authenticate", "Bearer");
