@@ -15,6 +15,7 @@ import type {
 } from "zod-openapi";
 import manifest from "../../package.json" with { type: "json" };
 import { CUSTOMER_PREFIX } from "./customer";
+import { keyHeader } from "./mount";
 import { WAREHOUSE_PREFIX } from "./warehouse";
 
 const problemSchema = z
@@ -28,7 +29,7 @@ const problemSchema = z
   .meta({ id: "Problem" });
 
 const healthAnswer = z.object({ status: z.literal("ok") });
-const healthRoutes: RouteTable = {
+const serviceRoutes: RouteTable = {
   live: {
     method: "get",
     path: "/health/live",
@@ -39,9 +40,16 @@ const healthRoutes: RouteTable = {
   ready: {
     method: "get",
     path: "/health/ready",
-    summary: "So does the database",
+    summary: "The database answers, and its schema is current",
     open: true,
     answer: healthAnswer,
+  },
+  describeApi: {
+    method: "get",
+    path: "/openapi.json",
+    summary: "This document",
+    open: true,
+    answer: z.looseObject({ openapi: z.string() }),
   },
 };
 
@@ -55,7 +63,7 @@ const SIDES = [
   {
     tag: "app",
     prefix: CUSTOMER_PREFIX,
-    routes: { ...customerRoutes, ...fileRoutes, ...healthRoutes },
+    routes: { ...customerRoutes, ...fileRoutes, ...serviceRoutes },
     unidentified: "signed_out",
   },
 ] as const;
@@ -93,10 +101,11 @@ function operation(
     summary: route.summary,
     tags: [side.tag],
     security: route.open ? [] : [{ [side.tag]: [] }],
+    // The library fails on an entry that is present but undefined.
     requestParams: {
       path: z.object(Object.fromEntries(params)),
-      query: route.query,
-      header: route.keyed && z.object({ "Idempotency-Key": z.string().optional() }),
+      ...(route.query && { query: route.query }),
+      ...(route.keyed && { header: keyHeader }),
     },
     requestBody: route.body && {
       required: !route.body.safeParse({}).success,
