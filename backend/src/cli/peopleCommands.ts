@@ -3,13 +3,14 @@ import { codeField, customerNameSchema, type CustomerUser } from "@lotbay/contra
 import type { Command } from "commander";
 import type { WarehouseCaller } from "../auth/callers";
 import type { Parts } from "../parts";
-import { completeDeletion, listDeletions } from "../services/accounts/deletion";
+import { completeDeletion, listDeletions, requestDeletion } from "../services/accounts/deletion";
 import { inviteAgain, inviteUser } from "../services/accounts/invitations";
 import {
   listUsers,
   setUserActive,
   signOutUser,
   unlockUser,
+  userOfWarehouse,
   type UserReference,
 } from "../services/accounts/users";
 import { customerByCode, listCustomers, putCustomer } from "../services/customers";
@@ -118,6 +119,7 @@ function addUserCommands(program: Command, actions: Actions): void {
             { email },
             "There is no such user. For a new one, add --customer CODE."
           );
+      parts.log.info({ action: "users invite", resultId: data.id }, "operator action");
       return { data, text: `Mailed an invitation to ${email}.` };
     }
   );
@@ -145,6 +147,7 @@ function addUserCommands(program: Command, actions: Actions): void {
       subcommand(users, `${name} <email>`, description, `users ${name} orders@harbour.example`),
       async ({ parts, warehouse, argument }) => {
         const data = await apply(parts, warehouse, { email: parseInput(emailField, argument) });
+        parts.log.info({ action: `users ${name}`, resultId: data.id }, "operator action");
         return { data, text: `${data.email} ${done}.` };
       }
     );
@@ -154,7 +157,25 @@ function addUserCommands(program: Command, actions: Actions): void {
 function addDeletionCommands(program: Command, actions: Actions): void {
   const deletions = program
     .command("deletions")
-    .description("list and complete requests to erase a person");
+    .description("add, list and complete requests to erase a person");
+
+  actions.forWarehouse(
+    subcommand(
+      deletions,
+      "add <email>",
+      "record a request from someone who can no longer sign in",
+      "deletions add orders@harbour.example"
+    ),
+    async ({ parts, warehouse, argument }) => {
+      const email = parseInput(emailField, argument);
+      const [{ id: userId, customerId }] = await userOfWarehouse(parts, warehouse, { email });
+      const data = await requestDeletion(parts, { userId, customerId });
+      return {
+        data,
+        text: `Recorded. To erase ${email}, run: lotbay deletions complete ${data.id}`,
+      };
+    }
+  );
 
   actions.forWarehouse(
     subcommand(deletions, "list", "list the open deletion requests", "deletions list"),
