@@ -41,6 +41,20 @@ async function recount(db: Database, transaction: Transaction, customerId: strin
 const sameInvoice = (one: InvoiceRow, other: InvoiceRow): boolean =>
   one.amount === other.amount && one.issuedAt === other.issuedAt && one.paid === other.paid;
 
+/** The rows that repeat an earlier row's number with other details. */
+export function conflictingInvoices(
+  rows: readonly InvoiceRow[]
+): { index: number; message: string }[] {
+  const firsts = new Map<string, InvoiceRow>();
+  return rows.flatMap((row, index) => {
+    const invoice = { ...row, amount: exactAmount(row.amount, 0) };
+    const first = firsts.get(identityKey(row.number)) ?? invoice;
+    firsts.set(identityKey(row.number), first);
+    const message = `Invoice ${row.number} is given twice, with different details`;
+    return sameInvoice(first, invoice) ? [] : { index, message };
+  });
+}
+
 export async function saveInvoices(
   { db }: Parts,
   transaction: Transaction,
@@ -48,18 +62,17 @@ export async function saveInvoices(
   customerId: string,
   rows: readonly InvoiceRow[]
 ): Promise<InvoiceOutcome> {
+  const [conflict] = conflictingInvoices(rows);
+  if (conflict) throw invalidField(`invoices.${conflict.index}.number`, conflict.message);
+
   const money = new Intl.NumberFormat("en", { style: "currency", currency });
   const decimals = money.resolvedOptions().minimumFractionDigits ?? 0;
   const byNumber = new Map<string, InvoiceRow & { customerId: string; numberKey: string }>();
-  rows.forEach((row, index) => {
+  for (const row of rows) {
     const numberKey = identityKey(row.number);
-    const invoice = { ...row, customerId, numberKey, amount: exactAmount(row.amount, decimals) };
-    if (!sameInvoice(byNumber.get(numberKey) ?? invoice, invoice)) {
-      const message = `Invoice ${row.number} is given twice, with different details`;
-      throw invalidField(`invoices.${index}.number`, message);
-    }
-    byNumber.set(numberKey, invoice);
-  });
+    const amount = exactAmount(row.amount, decimals);
+    byNumber.set(numberKey, { ...row, customerId, numberKey, amount });
+  }
 
   await lockCustomer(db, transaction, customerId);
   const outcome = { created: 0, updated: 0, unchanged: 0 };

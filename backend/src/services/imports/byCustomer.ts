@@ -2,10 +2,17 @@ import type { WarehouseCaller } from "../../auth/callers";
 import type { CustomerRow } from "../../models";
 import type { Parts } from "../../parts";
 import { mapHint } from "../../sheets/read/columns";
-import { assertNoFaults, fileRefusal } from "../../sheets/read/faults";
+import { assertNoFaults, EMPTY_CELL, fileRefusal } from "../../sheets/read/faults";
 import type { Table } from "../../sheets/read/table";
 import { customerByCode, customersOf } from "../customers";
 import { identityKey } from "../identity";
+
+export interface CustomerRows<Row> {
+  customer: CustomerRow;
+  rows: Omit<Row, "customerCode">[];
+  /** The file's line for each row. */
+  lines: number[];
+}
 
 /** Finds a customer by code, or by a company name that only one has. */
 function customerFinder(customers: CustomerRow[]): (text: string) => CustomerRow | undefined {
@@ -24,7 +31,7 @@ export async function groupByCustomer<Row extends { customerCode?: string }>(
   warehouse: WarehouseCaller,
   { reading, rows, faults }: Table<Row>,
   statedCode?: string
-): Promise<{ customer: CustomerRow; rows: Omit<Row, "customerCode">[] }[]> {
+): Promise<CustomerRows<Row>[]> {
   const column = reading.columns.customerCode;
   if (!column && !statedCode) {
     throw fileRefusal(
@@ -34,11 +41,8 @@ export async function groupByCustomer<Row extends { customerCode?: string }>(
   const stated = statedCode ? await customerByCode(parts, warehouse, statedCode) : undefined;
   const customers = [...(await customersOf(parts, warehouse)).values()];
   const findCustomer = customerFinder(customers);
-  const groups = new Map(
-    customers.map((customer) => [
-      customer.id,
-      { customer, rows: [] as Omit<Row, "customerCode">[] },
-    ])
+  const groups = new Map<string, CustomerRows<Row>>(
+    customers.map((customer) => [customer.id, { customer, rows: [], lines: [] }])
   );
 
   for (const {
@@ -49,12 +53,14 @@ export async function groupByCustomer<Row extends { customerCode?: string }>(
     if (stated && customer?.id !== stated.id) {
       const cause = `"${customerCode}" is not ${stated.code}. Leave out --customer, or use ${mapHint(column ?? "", "ignore")}.`;
       faults.push({ line, column, cause });
-    } else if (customer) groups.get(customer.id)?.rows.push(row);
-    else
+    } else if (customer) {
+      groups.get(customer.id)?.rows.push(row);
+      groups.get(customer.id)?.lines.push(line);
+    } else
       faults.push({
         line,
         column,
-        cause: customerCode ? `there is no customer "${customerCode}"` : "it is empty",
+        cause: customerCode ? `there is no customer "${customerCode}"` : EMPTY_CELL,
       });
   }
   assertNoFaults(faults);

@@ -86,7 +86,8 @@ export async function importCustomers(
     passedOver: [],
     failed: [],
   };
-  await limitConcurrency(MAILS_AT_ONCE).map(people, async ([email, { code, standing }]) => {
+  await limitConcurrency(MAILS_AT_ONCE).map(people, async ([email, { code, standing }], index) => {
+    options.onProgress?.(index / people.size);
     if (standing !== "new" && standing !== "lapsed")
       return void outcome.passedOver.push({ email, standing });
     try {

@@ -1,4 +1,4 @@
-import { Refusal } from "@lotbay/contract";
+import { canMove, invalidField, Refusal, REQUEST_STATUSES } from "@lotbay/contract";
 import type { OperatorRequest } from "@lotbay/contract/warehouse";
 import type { WarehouseCaller } from "../../auth/callers";
 import type { ShipmentRequestRow } from "../../models";
@@ -19,24 +19,40 @@ export type DecisionImport = Record<Decision["status"] | "unchanged" | "undecide
 
 /** The steps that take a request to a row's outcome. */
 function stepsFor(request: ShipmentRequestRow, row: DecisionRow): Decision[] {
+  const { requestedQuantity = request.quantity, quantity = requestedQuantity } = row;
   switch (row.outcome) {
     case "approved":
+      if (quantity !== request.quantity) {
+        throw invalidField(
+          "quantity",
+          `an approval is for all ${request.quantity} requested. Give fewer when they are dispatched.`
+        );
+      }
       return request.approvedAt ? [] : [{ status: "approved" }];
     case "rejected":
       return [{ status: "rejected", reason: row.reason ?? "" }];
     case "cancelled":
-      return [{ status: "cancelled", note: row.reason }];
+      return request.cancelledBy === "customer" ? [] : [{ status: "cancelled", note: row.reason }];
     case "dispatched": {
-      const dispatch: Decision = {
-        ...row,
-        status: "dispatched",
-        quantity: row.quantity ?? request.quantity,
-      };
+      if (!row.quantity && requestedQuantity !== request.quantity) {
+        throw invalidField(
+          "requestedQuantity",
+          `${request.quantity} were requested. Put the cartons that left under "Dispatched cartons".`
+        );
+      }
+      const dispatch: Decision = { ...row, status: "dispatched", quantity };
       return request.status === "pending" ? [{ status: "approved" }, dispatch] : [dispatch];
     }
     case undefined:
       return [];
   }
+}
+
+/** Whether a sheet shows a status that the request has yet to reach, so that someone typed it. */
+function isAhead(status: string | undefined, request: OperatorRequest): boolean {
+  const typed = REQUEST_STATUSES.find((one) => one === status);
+  if (!typed || typed === request.status) return false;
+  return request.status === "pending" || canMove(request.status, typed, "warehouse");
 }
 
 export async function importDecisions(
@@ -51,18 +67,28 @@ export async function importDecisions(
   const requests = await findOperatorRequests(
     parts,
     warehouse,
-    decided.map(({ row }) => row.dispatchId)
+    rows.map(({ row }) => row.dispatchId)
   );
   const byDispatchId = new Map<string, OperatorRequest>(
     requests.map((request) => [request.dispatchId, request])
   );
+  for (const { line, row } of rows) {
+    const request = byDispatchId.get(row.dispatchId);
+    if (!row.outcome && request && isAhead(row.status, request)) {
+      const cause = `${row.dispatchId} is ${request.status}. To change that, write ${row.status} under "Outcome".`;
+      faults.push({ line, column: reading.columns.status, cause });
+    }
+  }
   const counts = { approved: 0, rejected: 0, dispatched: 0, cancelled: 0, unchanged: 0 };
 
   await wholeOrNothing(db, options, async (transaction) => {
     // All at once and in order, since taking them row by row could deadlock with a customer's request.
-    await lockBatches(db, transaction, { id: requests.map(({ batchId }) => batchId) });
+    await lockBatches(db, transaction, {
+      id: decided.flatMap(({ row }) => byDispatchId.get(row.dispatchId)?.batchId ?? []),
+    });
     const totals = [];
-    for (const { line, row } of decided) {
+    for (const [index, { line, row }] of decided.entries()) {
+      options.onProgress?.(index / decided.length);
       const seen = byDispatchId.get(row.dispatchId);
       if (!seen) {
         faults.push({

@@ -14,8 +14,6 @@ import { wholeOrNothing, type ImportOptions } from "./wholeOrNothing";
 export interface StockImportOptions
   extends ImportOptions, Pick<IncomingReport, "asOf" | "leftOut"> {
   customer?: string;
-  /** From 0 to 1. */
-  onProgress?: (share: number) => void;
 }
 
 export interface StockImport {

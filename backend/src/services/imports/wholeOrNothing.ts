@@ -4,6 +4,8 @@ import type { ReadOptions } from "../../sheets/read/table";
 
 export interface ImportOptions extends ReadOptions {
   dryRun?: boolean;
+  /** From 0 to 1. */
+  onProgress?: (share: number) => void;
 }
 
 /** Runs an import in one transaction. A dry run does all the same work and then takes it back. */

@@ -2,7 +2,7 @@ import { cartonsField } from "@lotbay/contract/schemas";
 import { reportRowSchema, type ReportRow } from "@lotbay/contract/warehouse";
 import { z } from "zod";
 import {
-  headerWords,
+  headerMatching,
   mapHint,
   missingColumn,
   type ColumnChoice,
@@ -11,6 +11,7 @@ import {
 import { fileRefusal } from "../read/faults";
 import { readTable, type ReadOptions, type SheetKind, type Table } from "../read/table";
 import { CUSTOMER_COLUMN, NUMBER } from "./headers";
+import { stockRowFaults } from "./stockRows";
 
 export type StockRow = ReportRow & { customerCode?: string };
 type Field = keyof StockRow;
@@ -21,6 +22,20 @@ const counted = (noun: string): string => `(${COUNT})?(${noun})(${COUNT}){0,2}`;
 const layout: Layout<Field> = {
   customerCode: CUSTOMER_COLUMN,
   batchKey: { kind: "code", headers: ["batch key"] },
+  productName: {
+    kind: "text",
+    required: true,
+    headers: [
+      "(product|item|article|material|goods|stock item|commodity|product service)( full)? name",
+      "name of (product|item)",
+    ],
+    vagueHeaders: [
+      "product( service)?|article|material|goods|commodity|stock item|particulars|(display )?name",
+      "item",
+      "(product |item |material |sku )?(description|desc)",
+    ],
+  },
+  // After the name, so that "Item" is the SKU only beside a better name.
   sku: {
     kind: "code",
     headers: [
@@ -28,19 +43,7 @@ const layout: Layout<Field> = {
       `(product|item|article|material|part|stock)${NUMBER}`,
       "internal reference",
     ],
-    vagueHeaders: ["code"],
-  },
-  productName: {
-    kind: "text",
-    required: true,
-    headers: [
-      "(product|item|article|material|goods|stock item|commodity) name",
-      "name of (product|item)",
-    ],
-    vagueHeaders: [
-      "product|item|article|material|goods|commodity|stock item|particulars|name",
-      "(product |item |material )?(description|desc)",
-    ],
+    vagueHeaders: ["code", "item"],
   },
   lotNumber: {
     kind: "code",
@@ -61,7 +64,7 @@ const layout: Layout<Field> = {
   expiryDate: {
     kind: "day",
     headers: [
-      "(expiry|expiration|exp|expires|best before|use by)( date| on)?",
+      "(lot |batch )?(expiry|expiration|exp|expires|best before|use by)( date| on)?",
       "date of expiry",
       "bbd",
     ],
@@ -86,16 +89,17 @@ const layout: Layout<Field> = {
       ),
       counted("closing( balance| stock)?|(stock )?balance|bal"),
     ],
-    vagueHeaders: [`(no of )?(${COUNT}){1,2}|${counted("stock")}`],
+    vagueHeaders: [
+      `(no of )?(${COUNT}){1,2}|${counted("stock")}`,
+      `(batch|lot|inventoried) ${COUNT}`,
+    ],
   },
 };
 
 function checkColumns({ chosen, unused, emptyFields }: ColumnChoice<Field>): void {
-  const mentioning = (words: RegExp): string | undefined =>
-    unused.find(({ header }) => words.test(headerWords(header)))?.header;
   const { totalCartons: total, dispatchedCartons: dispatched, onHandCartons: onHand } = chosen;
 
-  const lot = mentioning(/\b(lot|batch)/);
+  const lot = headerMatching(/(?<!\bs|\bp|\bpi|\bal)lot|batch/, unused);
   if (lot) {
     throw fileRefusal(
       `"${lot}" may tell batches apart, and they would be added together without it. Say what it is with ${mapHint(lot, "lotNumber")} or another field, or ${mapHint(lot, "ignore")}.`
@@ -113,7 +117,14 @@ function checkColumns({ chosen, unused, emptyFields }: ColumnChoice<Field>): voi
   }
   if (!total && !onHand) throw missingColumn("onHandCartons", unused);
 
-  const opening = mentioning(/\b(opening|brought forward)\b/);
+  const cartons = headerMatching(/^(no of )?(cartons|ctns?|cases|boxes)$/, unused);
+  if (cartons && onHand?.chosenBy === "header" && !/carton|ctn|case|box/i.test(onHand.header)) {
+    throw fileRefusal(
+      `Both "${onHand.header}" and "${cartons}" could be the cartons on hand. Say which, as in ${mapHint(cartons, "onHandCartons")}.`
+    );
+  }
+
+  const opening = headerMatching(/\b(opening|brought forward)\b/, unused);
   if (opening && !onHand) {
     throw fileRefusal(
       `"${opening}" means that the other columns cover only a period. Export the closing balance too, or use ${mapHint(opening, "ignore")}.`
@@ -152,13 +163,9 @@ export async function readStockSheet(path: string, options: ReadOptions): Promis
     delete columns[field];
   }
 
-  for (const { line, row } of table.rows) {
+  for (const { row } of table.rows) {
     for (const field of dropped) delete row[field];
     if (usesTotals && statesDispatched) row.dispatchedCartons ??= 0;
-    if ((row.dispatchedCartons ?? 0) > (row.totalCartons ?? 0)) {
-      const cause = `${row.dispatchedCartons} is more than the total of ${row.totalCartons}`;
-      table.faults.push({ line, column: columns.dispatchedCartons, cause });
-    }
   }
-  return table;
+  return { ...table, faults: [...table.faults, ...stockRowFaults(table)] };
 }

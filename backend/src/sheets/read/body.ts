@@ -1,31 +1,17 @@
-import { headerWords } from "./columns";
+import { filledCells, type GridRow } from "./cells";
 import type { RowFault } from "./faults";
-import type { Cell, GridRow } from "./grid";
+import type { Header } from "./header";
+import { grandTotalOf, isTotalRow, judgeSubtotal } from "./totals";
 
 export interface SheetBody {
   rows: GridRow[];
   /** Totals, repeated headers and closing notes. */
   skipped: GridRow[];
+  grandTotal?: GridRow;
   faults: RowFault[];
 }
 
-const TOTAL_LABEL = /^((grand|sub|page|report|overall) ?)?(totals?|sum)$/;
-const GROUP_TOTAL = /^(?:(?:sub ?)?total (?:for |of )?(.+)|(.+?) (?:sub ?)?total)$/;
-
-const isWords = (cell: Cell): cell is string =>
-  typeof cell === "string" && /^[^\d]*\p{L}/u.test(cell);
-
-/** Whether a row is a total, judged by its one cell of words. "Colgate Total" is a product. */
-function totalKind({ cells }: GridRow, previous?: GridRow): "total" | "group" | undefined {
-  if (!cells.some((cell) => typeof cell === "string" && /total|sum/i.test(cell))) return undefined;
-  const [label, otherWords] = cells.filter(isWords);
-  if (!label || otherWords) return undefined;
-  if (TOTAL_LABEL.test(headerWords(label))) return "total";
-  const [, before, after] = GROUP_TOTAL.exec(headerWords(label)) ?? [];
-  return previous?.cells.some((cell) => headerWords(cell) === (before ?? after))
-    ? "group"
-    : undefined;
-}
+export const LOOKS_LIKE_SUBTOTAL = "this looks like a subtotal. Remove it.";
 
 function commonestWidth(rows: GridRow[]): number {
   const counts = new Map<number, number>();
@@ -34,32 +20,34 @@ function commonestWidth(rows: GridRow[]): number {
 }
 
 /** Parts the rows of data under a header from what people and report writers put around them. */
-export function findBody(header: GridRow, below: GridRow[]): SheetBody {
+export function findBody({ names, rows: headerRows }: Header, grid: GridRow[]): SheetBody {
+  const below = grid.slice(grid.findLastIndex((row) => headerRows.includes(row)) + 1);
   const body: SheetBody = { rows: [], skipped: [], faults: [] };
-  const filledCount = ({ cells }: GridRow): number => cells.filter((cell) => cell !== "").length;
-  const lastFullRow = below.findLastIndex((row) => filledCount(row) > 1);
+  const lastFullRow = below.findLastIndex((row) => filledCells(row).length > 1);
   let isSetOff = false;
 
   below.forEach((row, index) => {
-    const filled = filledCount(row);
-    const total = totalKind(row, body.rows.at(-1));
-    const repeatsHeader = header.cells.every((cell, column) => cell === (row.cells[column] ?? ""));
+    const isEmpty = filledCells(row).length === 0;
+    const repeatsHeader = headerRows.some(({ cells }) =>
+      cells.every((cell, column) => cell === (row.cells[column] ?? ""))
+    );
     const isClosingNote = isSetOff && index > lastFullRow;
-    isSetOff = filled === 0 || total === "total" || repeatsHeader || isClosingNote;
+    const subtotal = judgeSubtotal(row, body.rows);
+    isSetOff =
+      isEmpty || isTotalRow(row) || subtotal === "subtotal" || repeatsHeader || isClosingNote;
 
-    if (filled === 0) return;
+    if (isEmpty) return;
     if (isSetOff) body.skipped.push(row);
-    else if (total === "group")
-      body.faults.push({ line: row.line, cause: "this looks like a subtotal. Remove it." });
+    else if (subtotal) body.faults.push({ line: row.line, cause: LOOKS_LIKE_SUBTOTAL });
     else body.rows.push(row);
   });
 
   // An unquoted "1,200" pushes the row's later cells one column along.
-  const width = Math.max(header.cells.length, commonestWidth(body.rows));
-  const headed = header.cells.findLastIndex((cell) => cell !== "") + 1;
+  const width = Math.max(names.length, commonestWidth(body.rows));
+  const headed = names.findLastIndex((name) => name !== "") + 1;
   const overflows = ({ cells }: GridRow): boolean =>
     cells.length > width ||
-    (cells.length > header.cells.length && cells.slice(headed).some((cell) => cell !== ""));
+    (cells.length > names.length && cells.slice(headed).some((cell) => cell !== ""));
   for (const { line } of body.rows.filter(overflows)) {
     body.faults.push({
       line,
@@ -67,5 +55,9 @@ export function findBody(header: GridRow, below: GridRow[]): SheetBody {
         "it has more cells than the header. Put quotes around any value that contains the separator.",
     });
   }
-  return { ...body, rows: body.rows.filter((row) => !overflows(row)) };
+  return {
+    ...body,
+    rows: body.rows.filter((row) => !overflows(row)),
+    grandTotal: grandTotalOf(body.skipped.filter(isTotalRow), body.rows),
+  };
 }

@@ -1,6 +1,7 @@
 import { foldText } from "@lotbay/contract";
+import type { Cell } from "./cells";
 import { fileRefusal } from "./faults";
-import type { Cell, HeaderScore } from "./grid";
+import type { HeaderScore } from "./header";
 
 export type CellKind = "text" | "code" | "cartons" | "money" | "day" | "moment";
 
@@ -119,6 +120,11 @@ export function chooseColumns<Field extends string>(
     (field) => !chosen[field] && empty.some((header) => anyOf(layout[field].headers).test(header))
   );
   return { chosen, unused, emptyFields };
+}
+
+/** The header of the first of these columns whose words match. */
+export function headerMatching(words: RegExp, columns: Column[]): string | undefined {
+  return columns.find(({ header }) => words.test(headerWords(header)))?.header;
 }
 
 export function missingColumn(field: string, unused: Column[]): Error {

@@ -1,6 +1,6 @@
 import type { Day } from "@lotbay/contract";
+import type { Cell } from "./cells";
 import { fileRefusal, Unreadable } from "./faults";
-import type { Cell } from "./grid";
 
 export type DateOrder = "dmy" | "mdy";
 
@@ -33,8 +33,8 @@ function realDay(year = "", month = "", dayOfMonth = ""): Day | undefined {
   return new Date(day).toJSON()?.startsWith(day) ? day : undefined;
 }
 
-/** The order that the file's own dates prove, if they prove exactly one. */
-export function weighDates(columns: Cell[][]): DateOrder | undefined {
+/** For each order, a date that can be read in no other. */
+function proofsOfOrder(columns: Cell[][]): Map<DateOrder, string> {
   const proofs = new Map<DateOrder, string>();
   for (const cell of new Set(columns.flat())) {
     if (typeof cell !== "string") continue;
@@ -42,15 +42,27 @@ export function weighDates(columns: Cell[][]): DateOrder | undefined {
     const [asDmy, asMdy] = [realDay(year, second, first), realDay(year, first, second)];
     if (!asDmy !== !asMdy) proofs.set(asDmy ? "dmy" : "mdy", cell);
   }
+  return proofs;
+}
+
+/** The order that the dates to be read prove or, failing that, the file's other dates. */
+export function weighDates(columns: Cell[][], others: Cell[][]): DateOrder | undefined {
+  const proofs = proofsOfOrder(columns);
   if (proofs.size > 1) {
     throw fileRefusal(
       `The dates mix day first (${proofs.get("dmy")}) with month first (${proofs.get("mdy")}). Correct them; --date-order dmy or --date-order mdy lists those that do not fit.`
     );
   }
-  return [...proofs.keys()][0];
+  const [order, otherOrder] = (proofs.size > 0 ? proofs : proofsOfOrder(others)).keys();
+  return otherOrder ? undefined : order;
 }
 
+/** A workbook keeps a time alone as one on its first day, in 1899 or 1904. */
+const isTimeAlone = (cell: Cell): boolean =>
+  cell instanceof Date ? cell.getUTCFullYear() <= 1904 : ` ${cell}`.replace(TIME, "") === "";
+
 export function readDay(cell: Cell, order: DateOrder | undefined): Day | Unreadable {
+  if (isTimeAlone(cell)) return new Unreadable("give the date too, as in 2026-12-31 14:30");
   if (cell instanceof Date) return workbookTime(cell).slice(0, 10);
   const parts = dateParts(String(cell));
   const [first, second, third] = parts.split(" ");
@@ -79,10 +91,11 @@ function workbookTime(cell: Date): string {
 
 /** A date with its time, if it has one, as a `momentField` value. */
 export function readMoment(cell: Cell, order: DateOrder | undefined): string | Unreadable {
-  if (cell instanceof Date) return workbookTime(cell).replace(/(T00:00)?:00$/, "");
   const day = readDay(cell, order);
+  if (day instanceof Unreadable) return day;
+  if (cell instanceof Date) return workbookTime(cell).replace(/(T00:00)?:00$/, "");
   const [, hours, minutes, seconds, fraction = "", half, zone = ""] = TIME.exec(String(cell)) ?? [];
-  if (day instanceof Unreadable || !hours) return day;
+  if (!hours) return day;
 
   const hour = half ? (Number(hours) % 12) + (half.toLowerCase() === "p" ? 12 : 0) : hours;
   const time = `${String(hour).padStart(2, "0")}:${minutes}${seconds ? `:${seconds}${fraction}` : ""}`;

@@ -12,6 +12,8 @@ export class Unreadable {
   constructor(readonly cause: string) {}
 }
 
+export const EMPTY_CELL = "it is empty. Fill it in on every row.";
+
 const FAULTS_LISTED = 1_000;
 
 export function fileRefusal(cause: string): Refusal {

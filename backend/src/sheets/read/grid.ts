@@ -1,15 +1,10 @@
 import { CsvError, parse } from "csv-parse/sync";
 import { readFile, stat } from "node:fs/promises";
-import { extname } from "node:path";
+import { extname, resolve } from "node:path";
+import type { GridRow } from "./cells";
 import { fileRefusal } from "./faults";
-
-/** Text from any file, or a workbook's typed number or date. Empty is "". */
-export type Cell = string | number | Date;
-
-export interface GridRow {
-  line: number;
-  cells: Cell[];
-}
+import { findHeader, type HeaderScore } from "./header";
+import { assertFewRowEnds, assertSize, countOf, HEADER_SEARCH_ROWS } from "./limits";
 
 export interface FileOptions {
   encoding?: string;
@@ -17,21 +12,7 @@ export interface FileOptions {
   sheet?: string;
 }
 
-/** How much a row looks like the header that the importer is after; 0 for not at all. */
-export type HeaderScore = (cells: Cell[]) => number;
-
-export const HEADER_SEARCH_ROWS = 50;
-export const MOST_ROWS = 500_000;
-export const TOO_MANY_ROWS = `The file has more than ${MOST_ROWS} rows. Split it.`;
-const MOST_BYTES = 100_000_000;
 const SEPARATORS = [",", ";", "\t", "|"];
-
-const bestScore = (rows: Cell[][], score: HeaderScore): number =>
-  Math.max(0, ...rows.slice(0, HEADER_SEARCH_ROWS).map(score));
-
-function assertSize(bytes: number, state = ""): void {
-  if (bytes > MOST_BYTES) throw fileRefusal(`The file is larger than 100 MB${state}. Split it.`);
-}
 
 function decode(bytes: Buffer, encoding = "utf-8"): string {
   try {
@@ -54,20 +35,14 @@ function splitText(text: string, delimiter: string, firstRowsOnly = false): stri
   });
 }
 
-function countOf(character: string, text: string): number {
-  let count = 0;
-  for (let at = text.indexOf(character); at >= 0; at = text.indexOf(character, at + 1)) count += 1;
-  return count;
-}
-
 function readText(bytes: Buffer, options: FileOptions, score: HeaderScore): GridRow[] {
   const text = decode(bytes, options.encoding).replace(/\r+\n?/g, "\n");
-  if (countOf("\n", text) > MOST_ROWS + HEADER_SEARCH_ROWS) throw fileRefusal(TOO_MANY_ROWS);
+  assertFewRowEnds("\n", text);
 
   // The right separator is the one that reveals the header. Counting separators is misled by titles and decimal commas.
   const opening = text.slice(0, 100_000);
   const scores = SEPARATORS.map((separator) =>
-    bestScore(splitText(opening, separator, true), score)
+    Math.max(0, ...splitText(opening, separator, true).map(score))
   );
   const separator = SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ",";
 
@@ -90,52 +65,23 @@ function readText(bytes: Buffer, options: FileOptions, score: HeaderScore): Grid
   }
 }
 
-async function openWorkbook(bytes: Buffer): Promise<{ sheet: string; data: unknown[][] }[]> {
-  const { unzipSync } = await import("fflate");
-  const { default: readWorkbookFile } = await import("read-excel-file/node");
-  const unreadable = fileRefusal(
-    "The file is not a readable XLSX workbook. Save it again without a password, or as CSV."
-  );
-  let unpackedBytes = 0;
-  try {
-    unzipSync(bytes, {
-      filter({ originalSize }) {
-        unpackedBytes += originalSize;
-        return false;
-      },
-    });
-  } catch {
-    throw unreadable;
-  }
-  assertSize(unpackedBytes, " once unpacked");
-  return readWorkbookFile(bytes).catch(() => Promise.reject(unreadable));
-}
-
-function workbookCell(value: unknown): Cell {
-  return typeof value === "number" || value instanceof Date ? value : String(value ?? "").trim();
-}
-
 async function readWorkbook(
   bytes: Buffer,
   options: FileOptions,
   score: HeaderScore
 ): Promise<GridRow[]> {
-  const sheets = (await openWorkbook(bytes)).map(({ sheet, data }) => ({
-    name: sheet,
-    rows: data.map((row) => row.map(workbookCell)),
-  }));
+  // Loaded on first use: the workbook library would slow every command's start.
+  const { readWorksheets } = await import("./workbook");
+  const sheets = readWorksheets(bytes);
   const wanted = options.sheet?.toLowerCase();
-  const candidates = sheets.filter(({ name, rows }) =>
-    wanted ? name.toLowerCase() === wanted : bestScore(rows, score) > 1
+  const candidates = sheets.filter(({ name, isHidden, rows }) =>
+    wanted ? name.toLowerCase() === wanted : !isHidden && (findHeader(rows, score)?.score ?? 0) > 1
   );
   if (candidates.length > 1 || (wanted && candidates.length === 0)) {
     const names = sheets.map(({ name }) => `"${name}"`).join(", ");
     throw fileRefusal(`Choose one of the workbook's sheets with --sheet: ${names}.`);
   }
-  return ((candidates[0] ?? sheets[0])?.rows ?? []).map((cells, index) => ({
-    line: index + 1,
-    cells,
-  }));
+  return (candidates[0] ?? sheets.find(({ isHidden }) => !isHidden))?.rows ?? [];
 }
 
 /** Reads a CSV, TSV or XLSX file into rows of cells. */
@@ -150,8 +96,11 @@ export async function readGrid(
       `Lotbay cannot read ${extension} files. Open it and save it as .xlsx or CSV.`
     );
   }
-  const cannotRead = (): Promise<never> =>
-    Promise.reject(fileRefusal(`Cannot read the file ${path}.`));
+  const cannotRead = ({ code }: NodeJS.ErrnoException): never => {
+    throw fileRefusal(
+      code === "ENOENT" ? `There is no file ${resolve(path)}.` : `Cannot read ${path} (${code}).`
+    );
+  };
   assertSize((await stat(path).catch(cannotRead)).size);
   const bytes = await readFile(path).catch(cannotRead);
   return /^\.xls[xm]$/.test(extension)

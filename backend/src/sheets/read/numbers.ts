@@ -1,5 +1,5 @@
+import { FormattedNumber, type Cell } from "./cells";
 import { Unreadable } from "./faults";
-import type { Cell } from "./grid";
 
 export type DecimalMark = "." | ",";
 
@@ -28,7 +28,7 @@ function readWith(digits: string, mark: DecimalMark): string | undefined {
   return (whole.replace(/\D/g, "") || "0") + (fraction ? `.${fraction}` : "");
 }
 
-const CARTON_UNIT = /\s*(cartons?|ctns?|cases?|cs|box(es)?)\.?$/i;
+const CARTON_UNIT = /\s*(cartons?|ctns?|cases?|cs|box(es)?|nos)\.?$/i;
 const CURRENCY = /^(?:[A-Z]{3}|[A-Z]{0,2}\p{Sc}|Rs\.?)\s*|\s*(?:[A-Z]{3}|\p{Sc})$/u;
 
 /** Parts a cell's sign, in any of its spellings, and its unit from its digits. */
@@ -69,15 +69,27 @@ export function weighNumbers(
   return evidence;
 }
 
+/** 1.200E+03 shows all its digits. 1.2E+03 may be 1,234 rounded. */
+function readScientific(text: string, decimalsNeeded: number): string | Unreadable | undefined {
+  const [, fraction = "", exponent] = /^-?\d(?:[.,](\d+))?E\+(\d+)$/i.exec(text) ?? [];
+  if (!exponent) return undefined;
+  return fraction.length >= Number(exponent) + decimalsNeeded
+    ? String(Number(text.replace(",", ".")))
+    : new Unreadable(`${text} may have been rounded. Format the column as plain numbers.`);
+}
+
 function readNumber(
   cell: Cell,
   unit: RegExp,
   settle: (digits: string, markInCell: DecimalMark) => DecimalMark | undefined
 ): string | Unreadable {
   if (cell instanceof Date) return new Unreadable("it is a date, not a number");
+  if (cell instanceof FormattedNumber) return readNumber(cell.value, unit, settle);
   if (typeof cell === "number") return String(Number(cell.toPrecision(15)));
   // An accounting format shows zero as a dash.
   if (/^[-–—]$/.test(cell)) return "0";
+  const scientific = readScientific(cell, unit === CURRENCY ? 2 : 0);
+  if (scientific) return scientific;
 
   const { isNegative, digits } = splitNumber(cell, unit);
   const readings = { ".": readWith(digits, "."), ",": readWith(digits, ",") };
@@ -104,6 +116,9 @@ export function readMoney(cell: Cell, evidence: NumberEvidence): string | Unread
 
 export function readCartons(cell: Cell, evidence: NumberEvidence): number | Unreadable {
   const { decimalMarks, hasWholeCount } = evidence;
+  // A workbook may hold the unit in the cell's format, where the number alone would hide it.
+  if (/^[\d\s.,]+\p{L}+\.?$/u.test(String(cell).replace(CARTON_UNIT, "")))
+    return new Unreadable(`"${cell}" is not a number of cartons`);
   const value = readNumber(cell, CARTON_UNIT, (digits, mark) => {
     // Cartons are whole, so 1.234 is a thousand and more. Only 5.000 is whole either way.
     const isWholeEitherWay = digits.endsWith("000");
@@ -115,6 +130,8 @@ export function readCartons(cell: Cell, evidence: NumberEvidence): number | Unre
   const cartons = Number(value);
   if (cartons < 0) return new Unreadable(`${String(cell)} is a negative quantity`);
   if (!Number.isInteger(cartons))
-    return new Unreadable(`${String(cell)} has part of a carton; cartons are whole`);
+    return new Unreadable(
+      `${typeof cell === "string" ? cell : cartons} has part of a carton; cartons are whole`
+    );
   return Math.abs(cartons);
 }
