@@ -1,0 +1,3 @@
+import { later } from "@/routing/later";
+
+export default later("StatementScreen");

@@ -1,0 +1,2 @@
+export { CrashScreen as ErrorBoundary } from "@/routing/CrashScreen";
+export { ScreenStack as default } from "@/routing/gates";

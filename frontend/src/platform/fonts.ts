@@ -1,0 +1,50 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- so that each build ships only its own format */
+import ionicons from "@react-native-vector-icons/ionicons/fonts/Ionicons.ttf";
+import { Asset } from "expo-asset";
+import { loadAsync } from "expo-font";
+import { Platform } from "react-native";
+import { FONT_FAMILIES } from "@/theme/scales";
+
+const LATIN_EXTENDED =
+  "U+0100-0130, U+0132-0151, U+0154-02BA, U+1E00-1E9F, U+20A0-20AB, U+20AD-20C0";
+
+function declareFace(family: string, file: number, options: FontFaceDescriptors): void {
+  document.fonts.add(new FontFace(family, `url("${Asset.fromModule(file).uri}")`, options));
+}
+
+/** A phone reads its fonts from the app before the first screen. A browser fetches only those it needs, and does not wait. */
+export const prepareFonts: () => Promise<void> = Platform.select({
+  web: async () => {
+    const files: Record<string, [latin: number, extended: number]> = {
+      [FONT_FAMILIES.regular]: [
+        require("@fontsource/inter/files/inter-latin-400-normal.woff2"),
+        require("@fontsource/inter/files/inter-latin-ext-400-normal.woff2"),
+      ],
+      [FONT_FAMILIES.medium]: [
+        require("@fontsource/inter/files/inter-latin-500-normal.woff2"),
+        require("@fontsource/inter/files/inter-latin-ext-500-normal.woff2"),
+      ],
+      [FONT_FAMILIES.semibold]: [
+        require("@fontsource/inter/files/inter-latin-600-normal.woff2"),
+        require("@fontsource/inter/files/inter-latin-ext-600-normal.woff2"),
+      ],
+      [FONT_FAMILIES.bold]: [
+        require("@fontsource/inter/files/inter-latin-700-normal.woff2"),
+        require("@fontsource/inter/files/inter-latin-ext-700-normal.woff2"),
+      ],
+    };
+    for (const [family, [latin, extended]] of Object.entries(files)) {
+      declareFace(family, latin, { display: "swap" });
+      declareFace(family, extended, { display: "swap", unicodeRange: LATIN_EXTENDED });
+    }
+    declareFace("Ionicons", ionicons, { display: "block" });
+  },
+  default: () =>
+    loadAsync({
+      Ionicons: ionicons,
+      [FONT_FAMILIES.regular]: require("@expo-google-fonts/inter/400Regular").Inter_400Regular,
+      [FONT_FAMILIES.medium]: require("@expo-google-fonts/inter/500Medium").Inter_500Medium,
+      [FONT_FAMILIES.semibold]: require("@expo-google-fonts/inter/600SemiBold").Inter_600SemiBold,
+      [FONT_FAMILIES.bold]: require("@expo-google-fonts/inter/700Bold").Inter_700Bold,
+    }),
+});
