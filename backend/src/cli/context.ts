@@ -1,3 +1,4 @@
+import { Refusal } from "@lotbay/contract";
 import type { Command } from "commander";
 import { destination } from "pino";
 import type { WarehouseCaller } from "../auth/callers";
@@ -9,7 +10,8 @@ import { createSmtpMailer } from "../mail/mailer";
 import type { Parts } from "../parts";
 import { wallClock } from "../services/moments";
 import { chooseWarehouse } from "../services/warehouses";
-import { harmless, type Output, type Terminal } from "./terminal";
+import { asJson, harmless, type Output, type Terminal } from "./terminal";
+import { inCommandWords } from "./wording";
 
 export interface Invocation<Options> {
   /** The command's one positional argument, or "". */
@@ -36,8 +38,13 @@ export class Actions {
   ): void {
     command.action(async () => {
       const options = command.optsWithGlobals() as Invocation<Options>["options"];
-      const { data, text, failed } = await action({ argument: command.args[0] ?? "", options });
-      const printed = options.json ? JSON.stringify(data, null, 2) : harmless(text);
+      const { data, text, failed } = await action({
+        argument: command.args[0] ?? "",
+        options,
+      }).catch((error: unknown) => {
+        throw error instanceof Refusal ? inCommandWords(error, command) : error;
+      });
+      const printed = options.json ? asJson(data) : harmless(text);
       if (printed) this.terminal.stdout.write(`${printed}\n`);
       if (failed) this.exitCode = 1;
     });
@@ -92,7 +99,7 @@ export class Actions {
   }
 }
 
-/** Adds a command whose help ends with examples. */
+/** Adds a command whose help ends with examples. A group's help shows those of its first command. */
 export function subcommand(
   parent: Command,
   usage: string,
@@ -100,11 +107,7 @@ export function subcommand(
   ...examples: string[]
 ): Command {
   const lines = examples.map((example) => `  lotbay ${example}`);
-  return parent
-    .command(usage)
-    .description(description)
-    .addHelpText(
-      "after",
-      `\n${examples.length > 1 ? "Examples" : "Example"}:\n${lines.join("\n")}`
-    );
+  const help = `\n${examples.length > 1 ? "Examples" : "Example"}:\n${lines.join("\n")}`;
+  if (parent.commands.length === 0) parent.addHelpText("after", help);
+  return parent.command(usage).description(description).addHelpText("after", help);
 }

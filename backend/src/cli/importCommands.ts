@@ -12,7 +12,7 @@ import type { HeaderMap } from "../sheets/read/columns";
 import type { Reading } from "../sheets/read/table";
 import { subcommand, type Actions } from "./context";
 import { shortfallLines } from "./stockCommands";
-import { details, table, type Output } from "./terminal";
+import { details, table, type Output, type Terminal } from "./terminal";
 
 function addMapping(value: string, map: HeaderMap = []): HeaderMap {
   const [, header, field] = /^(.+)=\s*([^=]+?)\s*$/.exec(value) ?? [];
@@ -32,6 +32,22 @@ function withReadingOptions(command: Command): Command {
     )
     .option("--encoding <name>", "of a text file that is not UTF-8, such as windows-1252")
     .option("--sheet <name>", "of a workbook that has several");
+}
+
+/** The bar shows only in a terminal, so logs and pipes stay clean. */
+function withProgressBar<Result>(
+  { stderr }: Terminal,
+  work: (onProgress: ImportOptions["onProgress"]) => Promise<Result>
+): Promise<Result> {
+  const bar = new SingleBar({
+    stream: stderr,
+    format: "Importing {bar} {percentage}%",
+    clearOnComplete: true,
+    // Otherwise the library turns line wrapping off, and Ctrl-C would leave it so.
+    linewrap: true,
+  });
+  bar.start(100, 0);
+  return work((share) => bar.update(Math.floor(share * 100))).finally(() => bar.stop());
 }
 
 /** Says how the file was read, and then what came of it. */
@@ -112,18 +128,10 @@ function addStockImport(imports: Command, actions: Actions): void {
     const { asOf } = parseInput(stockReportSchema.pick({ asOf: true }), {
       asOf: options.asOf === "now" ? parts.clock().toISOString() : options.asOf,
     });
-    const bar = new SingleBar({
-      stream: actions.terminal.stderr,
-      format: "Importing {bar} {percentage}%",
-      clearOnComplete: true,
-    });
-    bar.start(100, 0);
-    const data = await importStock(parts, warehouse, argument, {
-      ...options,
-      asOf,
-      leftOut: (options.complete && "empty") ?? (options.partial && "keep") ?? "refuse",
-      onProgress: (share) => bar.update(Math.floor(share * 100)),
-    }).finally(() => bar.stop());
+    const leftOut = (options.complete && "empty") ?? (options.partial && "keep") ?? "refuse";
+    const data = await withProgressBar(actions.terminal, (onProgress) =>
+      importStock(parts, warehouse, argument, { ...options, asOf, leftOut, onProgress })
+    );
     return report(data, options, stockOutcome(data, options).join("\n"));
   });
 }
@@ -144,7 +152,9 @@ export function addImportCommands(program: Command, actions: Actions): void {
       )
     ),
     async ({ parts, warehouse, argument, options }) => {
-      const data = await importCustomers(parts, warehouse, argument, options);
+      const data = await withProgressBar(actions.terminal, (onProgress) =>
+        importCustomers(parts, warehouse, argument, { ...options, onProgress })
+      );
       const erased = data.passedOver.filter(({ standing }) => standing === "erased");
       const counts = details({
         "New customers": data.created,
@@ -168,7 +178,9 @@ export function addImportCommands(program: Command, actions: Actions): void {
       ).option("--customer <code>", "whose they are, unless the file has a customer column")
     ),
     async ({ parts, warehouse, argument, options }) => {
-      const data = await importInvoices(parts, warehouse, argument, options);
+      const data = await withProgressBar(actions.terminal, (onProgress) =>
+        importInvoices(parts, warehouse, argument, { ...options, onProgress })
+      );
       const counts = table(data.customers, {
         Customer: (one) => one.customerCode,
         "New invoices": (one) => one.created,
@@ -189,7 +201,9 @@ export function addImportCommands(program: Command, actions: Actions): void {
       )
     ),
     async ({ parts, warehouse, argument, options }) => {
-      const data = await importDecisions(parts, warehouse, argument, options);
+      const data = await withProgressBar(actions.terminal, (onProgress) =>
+        importDecisions(parts, warehouse, argument, { ...options, onProgress })
+      );
       const counts = details({
         Approved: data.approved,
         Dispatched: data.dispatched,

@@ -8,7 +8,12 @@ import { addPeopleCommands } from "./peopleCommands";
 import { addRequestCommands } from "./requestCommands";
 import { addSetupCommands } from "./setupCommands";
 import { addStockCommands } from "./stockCommands";
-import { harmless, type Terminal } from "./terminal";
+import { asJson, harmless, type Terminal } from "./terminal";
+
+function usageRefusal({ code, message }: CommanderError): Refusal {
+  const detail = code === "commander.help" ? "Name a command" : message.replace(/^error: /, "");
+  return new Refusal("invalid_input", detail);
+}
 
 /** Runs the `lotbay` command and returns its exit code. */
 export async function runLotbay(args: string[], terminal: Terminal): Promise<number> {
@@ -36,12 +41,15 @@ export async function runLotbay(args: string[], terminal: Terminal): Promise<num
     await program.parseAsync(args, { from: "user" });
     return actions.exitCode;
   } catch (error) {
-    if (error instanceof CommanderError) return error.exitCode;
-    const detail = explainFailure(error);
-    terminal.stderr.write(`${harmless(detail)}\n`);
+    const isUsage = error instanceof CommanderError;
+    if (isUsage && error.exitCode === 0) return 0;
+    const failure = isUsage ? usageRefusal(error) : error;
+    const detail = explainFailure(failure);
+    // Commander has already printed its own errors.
+    if (!isUsage) terminal.stderr.write(`${harmless(detail)}\n`);
     if (program.opts().json) {
-      const problem = error instanceof Refusal ? error.problem : { code: "failed", detail };
-      terminal.stdout.write(`${JSON.stringify(problem, null, 2)}\n`);
+      const problem = failure instanceof Refusal ? failure.problem : { code: "failed", detail };
+      terminal.stdout.write(`${asJson(problem)}\n`);
     }
     return 1;
   }

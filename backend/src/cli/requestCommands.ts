@@ -3,6 +3,7 @@ import { cancellationSchema, parseInput, statusListField } from "@lotbay/contrac
 import { dispatchSchema, rejectionSchema, type OperatorRequest } from "@lotbay/contract/warehouse";
 import { InvalidArgumentError, type Command } from "commander";
 import { writeFile } from "node:fs/promises";
+import { z } from "zod";
 import { openRequestsWorksheet } from "../services/exports/worksheet";
 import { readAllPages } from "../services/lists/paging";
 import { decideRequest, type Decision } from "../services/requests/decide";
@@ -137,7 +138,7 @@ export function addRequestCommands(program: Command, actions: Actions): void {
       .option("--limit <count>", "how many at most", wholeNumber, 100),
     async ({ parts, warehouse, options }) => {
       const filter = {
-        status: parseInput(statusListField, options.status),
+        ...parseInput(z.object({ status: statusListField }), options),
         customerCode: options.customer,
       };
       const read = await readAllPages(
@@ -193,6 +194,7 @@ export function addRequestCommands(program: Command, actions: Actions): void {
         file.toLowerCase().endsWith(`.${ending}`)
       );
       if (!format) throw invalidField("file", "End the file's name in .xlsx or .csv");
+      const { document, count } = await openRequestsWorksheet(parts, warehouse, options.customer);
       // The file may hold outcomes that were typed in and not yet imported.
       await writeFile(file, "", { flag: options.overwrite ? "w" : "wx" }).catch(
         ({ code }: NodeJS.ErrnoException) => {
@@ -204,7 +206,6 @@ export function addRequestCommands(program: Command, actions: Actions): void {
           );
         }
       );
-      const { document, count } = await openRequestsWorksheet(parts, warehouse, options.customer);
       await saveDocument(document, format, file);
       return {
         data: { file, count },

@@ -16,9 +16,19 @@ export interface Output {
 
 type Value = string | number | boolean | null | undefined;
 
+/** Control characters, and those that reverse the direction of the text after them. */
+const STEERING = /[^\P{Cc}\n\t]|[\u202a-\u202e\u2066-\u2069]/gu;
+
 /** Text from files and customers must not be able to steer the terminal. */
 export function harmless(text: string): string {
-  return text.replace(/[^\P{Cc}\n\t]/gu, "");
+  return text.replace(STEERING, "");
+}
+
+export function asJson(data: unknown): string {
+  return JSON.stringify(data, null, 2).replace(
+    STEERING,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, "0")}`
+  );
 }
 
 const BORDER_PARTS =
@@ -31,7 +41,11 @@ function layOut(rows: Value[][], isNumeric: boolean[] = []): string {
     colAligns: isNumeric.map((numeric) => (numeric ? "right" : "left")),
   });
   const show = (value: Value): string =>
-    typeof value === "boolean" ? (value ? "yes" : "no") : String(value ?? "").replace(/\s+/g, " ");
+    typeof value === "boolean"
+      ? value
+        ? "yes"
+        : "no"
+      : harmless(String(value ?? "").replace(/\s+/g, " "));
   for (const row of rows) layout.push(row.map(show));
   return layout.toString().replace(/ +$/gm, "");
 }
