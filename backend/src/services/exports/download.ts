@@ -21,7 +21,8 @@ export type DocumentPlan = (source: {
   pagesOf(select: Sql): ExportTable["pages"];
 }) => Promise<Omit<ExportDocument, "showTime">>;
 
-const FETCH_PAGE = raw("FETCH 250 FROM export_rows");
+// So few that they are done with before V8 moves them to the heap that it rarely collects.
+const FETCH_PAGE = raw("FETCH 50 FROM export_rows");
 const MOST_WAITING = 10;
 
 // Each export holds a database connection, and ordinary calls must never wait for one.

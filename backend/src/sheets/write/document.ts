@@ -13,7 +13,7 @@ export type ExportRow = Record<string, string | number | null | undefined>;
 export interface ExportTable {
   name: string;
   columns: ExportColumn[];
-  /** The rows, a few hundred at a time, so that no export holds them all. */
+  /** The rows, a few at a time, so that no export holds them all. */
   pages(): AsyncIterable<ExportRow[]> | Iterable<ExportRow[]>;
   total?: ExportRow;
 }

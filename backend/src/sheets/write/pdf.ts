@@ -1,18 +1,9 @@
-import { Refusal } from "@lotbay/contract";
-import { create as openFont, type Font } from "fontkit";
-import { createWriteStream, readFileSync } from "node:fs";
-import { createRequire } from "node:module";
+import { createWriteStream } from "node:fs";
 import { pipeline } from "node:stream/promises";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import PDFDocument from "pdfkit";
 import type { ExportDocument, ExportRow, ExportTable } from "./document";
-
-const { resolve } = createRequire(import.meta.url);
-const FONT_FILES = {
-  regular: resolve("@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf"),
-  bold: resolve("@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf"),
-};
-const inter = openFont(readFileSync(FONT_FILES.regular)) as Font;
+import { printable, registerFonts } from "./pdfFonts";
 
 const INK = {
   text: "#111827",
@@ -25,34 +16,41 @@ const MARGIN = 40;
 const CELL = { fontSize: 8, padding: 4 };
 const wholeNumber = new Intl.NumberFormat("en");
 
-/** A statement with blanks in place of names would mislead, so text that the font lacks stops it. */
-function printable(text: string): string {
-  const oneLine = text.replace(/\s+/g, " ");
-  for (const character of oneLine.replace(/[ -~]/g, "")) {
-    if (!inter.hasGlyphForCodePoint(character.codePointAt(0) ?? 0)) {
-      throw new Refusal(
-        "pdf_lacks_script",
-        `The PDF's font cannot show "${oneLine}". Export as Excel (XLSX) instead.`
-      );
-    }
-  }
-  return oneLine;
+interface Box {
+  isNumber: boolean;
+  left: number;
+  width: number;
 }
 
-async function drawTable(
-  pdf: PDFKit.PDFDocument,
-  { name, columns, pages, total }: ExportTable
-): Promise<void> {
+/** Figures never wrap, so their columns fit the largest total with a sign. Text shares the rest. */
+function columnBoxes(pdf: PDFKit.PDFDocument, { columns, total = {} }: ExportTable): Box[] {
+  pdf.font("bold").fontSize(CELL.fontSize);
+  const figures = columns.filter(({ kind }) => kind === "number");
+  const largest = Math.max(0, ...figures.map(({ key }) => Math.abs(Number(total[key] ?? 0))));
+  const figureWidth = (header: string): number =>
+    Math.max(pdf.widthOfString(header), pdf.widthOfString(wholeNumber.format(-largest)));
+
+  let textWidth = pdf.page.width - 2 * MARGIN - 2 * CELL.padding * columns.length;
+  let textShares = 0;
+  for (const { kind, header, width } of columns) {
+    if (kind === "number") textWidth -= figureWidth(header);
+    else textShares += width;
+  }
+
+  let edge = MARGIN;
+  return columns.map(({ kind, header, width: shares }) => {
+    const isNumber = kind === "number";
+    const width = isNumber ? figureWidth(header) : (textWidth * shares) / textShares;
+    const left = edge + CELL.padding;
+    edge = left + width + CELL.padding;
+    return { isNumber, left, width };
+  });
+}
+
+async function drawTable(pdf: PDFKit.PDFDocument, table: ExportTable): Promise<void> {
+  const { name, columns, pages, total } = table;
   const tableWidth = pdf.page.width - 2 * MARGIN;
-  const unit = tableWidth / columns.reduce((sum, { width }) => sum + width, 0);
-  const boxes = columns.map(({ kind, width }, index) => ({
-    isNumber: kind === "number",
-    left:
-      MARGIN +
-      CELL.padding +
-      unit * columns.slice(0, index).reduce((sum, before) => sum + before.width, 0),
-    width: unit * width - 2 * CELL.padding,
-  }));
+  const boxes = columnBoxes(pdf, table);
   const headers = columns.map(({ header }) => header);
   const texts = (row: ExportRow): string[] =>
     columns.map(({ key }) => {
@@ -63,10 +61,11 @@ async function drawTable(
   /** Returns false, having drawn nothing, when the page has no room for the row. */
   function drawRow(values: string[], isEmphasised: boolean): boolean {
     pdf.font(isEmphasised ? "bold" : "regular").fontSize(CELL.fontSize);
-    const cells = boxes.map((box, index) => {
+    // Spelt out, because `{ ...box, text }` leaves garbage that V8 is slow to collect.
+    const cells = boxes.map(({ left, width, isNumber }, index) => {
       const text = values[index] ?? "";
-      const spare = box.width - pdf.widthOfString(text);
-      return { ...box, text, spare, wraps: spare < 0 && !box.isNumber };
+      const spare = width - pdf.widthOfString(text);
+      return { left, width, isNumber, text, spare, wraps: spare < 0 && !isNumber };
     });
     const heights = cells.map(({ text, width, wraps }) =>
       wraps ? pdf.heightOfString(text, { width }) : 0
@@ -90,19 +89,23 @@ async function drawTable(
     return true;
   }
 
+  function drawHeading(heading: string): void {
+    pdf.font("bold").fontSize(11).fillColor(INK.text).text(heading, MARGIN, pdf.y).moveDown(0.5);
+    drawRow(headers, true);
+  }
+
   async function placeRow(row: ExportRow, isEmphasised: boolean): Promise<void> {
     if (drawRow(texts(row), isEmphasised)) return;
     // Between pages, other calls get their turn and the file catches up.
     await nextTurn();
     pdf.addPage();
-    drawRow(headers, true);
+    drawHeading(`${name}, continued`);
     drawRow(texts(row), isEmphasised);
   }
 
   if (pdf.y > pdf.page.maxY() - 120) pdf.addPage();
   else pdf.y += 20;
-  pdf.font("bold").fontSize(11).fillColor(INK.text).text(name, MARGIN, pdf.y).moveDown(0.5);
-  drawRow(headers, true);
+  drawHeading(name);
   for await (const rows of pages()) for (const row of rows) await placeRow(row, false);
   if (total) await placeRow(total, true);
 }
@@ -115,9 +118,10 @@ export async function writeDocument(
     size: "A4",
     margins: { top: MARGIN, left: MARGIN, right: MARGIN, bottom: MARGIN + 12 },
     autoFirstPage: false,
+    fontLayoutCache: false,
     info: { Title: title, Creator: "Lotbay" },
   });
-  pdf.registerFont("regular", FONT_FILES.regular).registerFont("bold", FONT_FILES.bold);
+  registerFonts(pdf);
 
   let pageNumber = 0;
   pdf.on("pageAdded", () => {

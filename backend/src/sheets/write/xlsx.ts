@@ -1,6 +1,7 @@
 import ExcelJS from "exceljs";
 import { once } from "node:events";
 import { createWriteStream } from "node:fs";
+import { setImmediate as nextTurn } from "node:timers/promises";
 import type { ExportColumn, ExportDocument, ExportRow } from "./document";
 
 const CELL_FORMATS = { text: "@", number: "#,##0", day: "yyyy-mm-dd", time: "yyyy-mm-dd hh:mm" };
@@ -8,7 +9,11 @@ const CELL_FORMATS = { text: "@", number: "#,##0", day: "yyyy-mm-dd", time: "yyy
 export async function writeDocument(document: ExportDocument, path: string): Promise<void> {
   const stream = createWriteStream(path);
   await once(stream, "open");
-  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true });
+  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
+    stream,
+    useStyles: true,
+    zip: { zlib: { level: 3 } },
+  });
   workbook.creator = "Lotbay";
 
   // A string is always stored as text, so nothing that a user typed can become a formula.
@@ -16,7 +21,9 @@ export async function writeDocument(document: ExportDocument, path: string): Pro
     const value = row[key];
     if (value === "" || value === null || value === undefined) return null;
     if (kind === "day") return new Date(value);
-    return kind === "time" ? new Date(`${document.showTime(String(value))}Z`) : value;
+    if (kind === "time") return new Date(`${document.showTime(String(value))}Z`);
+    // In a workbook _x0041_ means "A", and the library does not escape it.
+    return typeof value === "string" ? value.replace(/_(?=x[\da-f]{4}_)/gi, "_x005F_") : value;
   }
 
   try {
@@ -46,7 +53,13 @@ export async function writeDocument(document: ExportDocument, path: string): Pro
         columns.map(({ header }) => header),
         boldStyles
       );
-      for await (const rows of pages()) for (const row of rows) addRow(cells(row), styles);
+      for await (const rows of pages()) {
+        for (const row of rows) {
+          addRow(cells(row), styles);
+          // The library never waits for its compressor, so rows pile up unless that gets its turns.
+          await nextTurn();
+        }
+      }
       if (total) addRow(cells(total), boldStyles);
       sheet.commit();
     }
