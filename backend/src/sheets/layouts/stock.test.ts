@@ -135,6 +135,7 @@ describe("columns", () => {
   test.each([
     [["Product,Supplier lot,Qty", "Peas,L1,70"], '--map "Supplier lot=lotNumber"'],
     [["Product,MFGLOT,Qty", "Peas,L1,70"], '--map "MFGLOT=lotNumber"'],
+    [["Item No,Product,Qty", "1,Peas,70", "2,Corn,5"], '--map "Item No=ignore"'],
     [["Product,Total", "Peas,70"], '--map "Total=onHandCartons"'],
     [["Product,Qty,Dispatched", "Peas,70,5"], '--map "Qty=totalCartons"'],
     [["Product,On hand,Cartons", "Peas,840,70"], '--map "Cartons=onHandCartons"'],

@@ -3,6 +3,7 @@ import { reportRowSchema, type ReportRow } from "@lotbay/contract/warehouse";
 import { z } from "zod";
 import {
   headerMatching,
+  headerWords,
   mapHint,
   missingColumn,
   type ColumnChoice,
@@ -132,7 +133,7 @@ function checkColumns({ chosen, unused, emptyFields }: ColumnChoice<Field>): voi
   }
 }
 
-const stockSheet: SheetKind<Field, StockRow> = {
+export const stockSheet: SheetKind<Field, StockRow> = {
   layout,
   checkColumns,
   rowSchema: ({ onHandCartons }) =>
@@ -147,9 +148,26 @@ const totalsAgree = (row: StockRow): boolean =>
   typeof row.totalCartons === "number" &&
   row.totalCartons - (row.dispatchedCartons ?? 0) === row.onHandCartons;
 
+/** "Item No" may only count the rows. As a SKU, it would mean another product in the next file. */
+function assertSkuIsNoRowNumber(
+  { reading, rows }: Table<StockRow>,
+  { map = [] }: ReadOptions
+): void {
+  const header = reading.columns.sku ?? "";
+  const isMapped = map.some(([mapped]) => headerWords(mapped) === headerWords(header));
+  if (isMapped || rows.length < 2 || !/^item( no| nr| num| number)?$/.test(headerWords(header)))
+    return;
+  if (rows.every(({ row }, index) => row.sku === String(index + 1))) {
+    throw fileRefusal(
+      `"${header}" seems only to number the rows. Use ${mapHint(header, "ignore")}, or ${mapHint(header, "sku")} if those are SKUs.`
+    );
+  }
+}
+
 /** Reads a stock sheet into rows that each give either totals or the cartons on hand. */
 export async function readStockSheet(path: string, options: ReadOptions): Promise<Table<StockRow>> {
   const table = await readTable(path, stockSheet, options);
+  assertSkuIsNoRowNumber(table, options);
   const { columns, ignoredColumns, emptyFields } = table.reading;
   const statesDispatched =
     "dispatchedCartons" in columns || emptyFields.includes("dispatchedCartons");
