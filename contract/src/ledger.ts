@@ -10,10 +10,11 @@ export interface ReportedFigures {
   onHandCartons?: number | null;
 }
 
+type ReportFact = { at: number; reportId: string } & ReportedFigures;
+type DispatchFact = { at: number; requestId: string; quantity: number };
+
 /** `at` is in epoch milliseconds. */
-export type StockFact =
-  | ({ at: number; reportId: string } & ReportedFigures)
-  | { at: number; requestId: string; quantity: number };
+export type StockFact = ReportFact | DispatchFact;
 
 export const MOVEMENT_KINDS = [
   "received",
@@ -38,28 +39,46 @@ export function cartonsOnHand(figures: CartonFigures): number {
   return figures.totalCartons - figures.dispatchedCartons;
 }
 
-function figuresAfter(before: CartonFigures, fact: StockFact): CartonFigures {
-  let { totalCartons, dispatchedCartons } = before;
-  if ("requestId" in fact) {
-    dispatchedCartons += fact.quantity;
-  } else if (typeof fact.onHandCartons === "number") {
-    const surplus = fact.onHandCartons - cartonsOnHand(before);
-    if (surplus > 0) totalCartons += surplus;
-    else dispatchedCartons -= surplus;
-  } else {
-    totalCartons = fact.totalCartons ?? totalCartons;
-    dispatchedCartons = fact.dispatchedCartons ?? dispatchedCartons;
-  }
+/** Where dispatched would pass the total, the total rises to match. */
+function figuresOf(totalCartons: number, dispatchedCartons: number): CartonFigures {
   return { totalCartons: Math.max(totalCartons, dispatchedCartons), dispatchedCartons };
 }
 
-/** Time order, a dispatch first at the same instant. Of reports at one instant, the last given wins. */
-function inReplayOrder(facts: readonly StockFact[]): StockFact[] {
-  const dispatches = facts.filter((fact) => "requestId" in fact);
-  const reports = new Map(
-    facts.filter((fact) => "reportId" in fact).map((fact) => [fact.at, fact])
-  );
-  return [...dispatches, ...reports.values()].sort((one, other) => one.at - other.at);
+/** Of reports for one instant each replaces the last, but a total alone leaves dispatched as it is. */
+function afterReports(before: CartonFigures, reports: ReportedFigures[]): CartonFigures {
+  return reports.reduce<CartonFigures>((standing, report) => {
+    if (typeof report.onHandCartons !== "number") {
+      return figuresOf(
+        report.totalCartons ?? standing.totalCartons,
+        report.dispatchedCartons ?? standing.dispatchedCartons
+      );
+    }
+    const surplus = report.onHandCartons - cartonsOnHand(before);
+    return figuresOf(
+      before.totalCartons + Math.max(surplus, 0),
+      before.dispatchedCartons + Math.max(-surplus, 0)
+    );
+  }, before);
+}
+
+type Step = DispatchFact | { at: number; reports: ReportFact[] };
+
+function figuresAfter(before: CartonFigures, step: Step): CartonFigures {
+  return "reports" in step
+    ? afterReports(before, step.reports)
+    : figuresOf(before.totalCartons, before.dispatchedCartons + step.quantity);
+}
+
+/** Time order, a dispatch first at the same instant. Reports for one instant keep the order given. */
+function inReplayOrder(facts: readonly StockFact[]): Step[] {
+  const reportsAt = new Map<number, ReportFact[]>();
+  for (const report of facts.filter((fact) => "reportId" in fact)) {
+    reportsAt.set(report.at, [...(reportsAt.get(report.at) ?? []), report]);
+  }
+  return [
+    ...facts.filter((fact) => "requestId" in fact),
+    ...[...reportsAt].map(([at, reports]) => ({ at, reports })),
+  ].sort((one, other) => one.at - other.at);
 }
 
 /**
@@ -70,8 +89,8 @@ export function replayFacts(start: CartonFigures, facts: readonly StockFact[]): 
   const entries: LedgerEntry[] = [];
   let figures = start;
 
-  for (const fact of inReplayOrder(facts)) {
-    const requestId = "requestId" in fact ? fact.requestId : null;
+  for (const step of inReplayOrder(facts)) {
+    const requestId = "requestId" in step ? step.requestId : null;
     const enter = (kind: MovementKind, totalChange: number, dispatchedChange: number): void => {
       figures = {
         totalCartons: figures.totalCartons + totalChange,
@@ -79,14 +98,14 @@ export function replayFacts(start: CartonFigures, facts: readonly StockFact[]): 
       };
       entries.push({
         ...figures,
-        at: fact.at,
+        at: step.at,
         kind,
         cartons: totalChange - dispatchedChange,
         requestId: kind === "dispatched" ? requestId : null,
       });
     };
 
-    const after = figuresAfter(figures, fact);
+    const after = figuresAfter(figures, step);
     const totalChange = after.totalCartons - figures.totalCartons;
     const dispatchedChange = after.dispatchedCartons - figures.dispatchedCartons;
     // Gains come before losses, so that the running balance never dips below zero.

@@ -81,7 +81,7 @@ CREATE TABLE stock_reports (
 CREATE UNIQUE INDEX ON stock_reports (customer_id, digest) WHERE withdrawn_at IS NULL;
 CREATE INDEX ON stock_reports (customer_id, as_of);
 
--- What each report said of each batch, null where it said nothing. Of two lines at one time, the higher arrival wins.
+-- What each report said of each batch, null where it said nothing. Lines of one time apply in order of arrival.
 CREATE TABLE stock_report_lines (
   report_id bigint NOT NULL,
   batch_id bigint NOT NULL,

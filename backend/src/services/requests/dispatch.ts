@@ -69,11 +69,8 @@ async function assertCartonsAreThere(
   const onHand = cartonsOnHand(batch);
   if (quantity <= onHand) return;
   const laterCounts = await db.query(
-    sql`SELECT FROM (
-        SELECT DISTINCT ON (as_of) * FROM stock_report_lines
-        WHERE batch_id = ${batch.id} AND as_of >= ${at} ORDER BY as_of, arrival DESC
-      ) standing
-      WHERE dispatched_cartons IS NOT NULL OR on_hand_cartons IS NOT NULL LIMIT 1`,
+    sql`SELECT FROM stock_report_lines WHERE batch_id = ${batch.id} AND as_of >= ${at}
+      AND (dispatched_cartons IS NOT NULL OR on_hand_cartons IS NOT NULL) LIMIT 1`,
     transaction
   );
   if (laterCounts.length === 0) {
