@@ -1,10 +1,10 @@
-import { foldText } from "@lotbay/contract";
 import type { Page, Paging, ProductFilter, ProductTotals } from "@lotbay/contract";
 import sql, { type Sql } from "sql-template-tag";
 import { z } from "zod";
 import type { UserCaller } from "../../auth/callers";
 import { allOf } from "../../db/sql";
 import type { Parts } from "../../parts";
+import { sortNameOf } from "../identity";
 import type { JsonText } from "../lists/json";
 import { readListing, type Listing } from "../lists/listing";
 import { readCursor, sortKeys, toJsonPage } from "../lists/paging";
@@ -45,5 +45,8 @@ export async function listProducts(
       ORDER BY p.sort_name, p.id`,
   };
   const rows = await readListing(db, listing, limit);
-  return toJsonPage<ProductTotals>(rows, limit, (product) => [foldText(product.name), product.id]);
+  return toJsonPage<ProductTotals>(rows, limit, (product) => [
+    sortNameOf(product.name),
+    product.id,
+  ]);
 }

@@ -1,4 +1,4 @@
-import { foldText, found } from "@lotbay/contract";
+import { found } from "@lotbay/contract";
 import type {
   Balance,
   BatchBalance,
@@ -15,6 +15,7 @@ import type { UserCaller } from "../../auth/callers";
 import type { Database } from "../../db/connection";
 import { allOf, rowId } from "../../db/sql";
 import type { Parts } from "../../parts";
+import { sortNameOf } from "../identity";
 import { productCursor } from "../inventory/products";
 import { pageLimit, readCursor, sortKeys, toPage } from "../lists/paging";
 import { readCalendar, spanOf, type Span } from "./span";
@@ -92,7 +93,7 @@ export function listProductBalances(
       transaction
     );
     return {
-      ...toPage(rows, query.limit, (row) => [foldText(row.productName), row.productId]),
+      ...toPage(rows, query.limit, (row) => [sortNameOf(row.productName), row.productId]),
       ...summary,
     };
   });
@@ -116,7 +117,7 @@ export function listBatchBalances(
       transaction
     );
     const page = toPage(rows, query.limit, (row) => [
-      foldText(row.productName),
+      sortNameOf(row.productName),
       row.productId,
       row.batchId,
     ]);

@@ -4,7 +4,7 @@ import sql from "sql-template-tag";
 import type { Database } from "../../db/connection";
 import { inChunks } from "../../db/sql";
 import type { BatchRow } from "../../models";
-import { identityKey } from "../identity";
+import { identityKey, sortNameOf } from "../identity";
 import type { BatchChange, BatchDraft } from "./saveBatches";
 
 type ProductLabel = Pick<BatchDraft, "productId" | "productName" | "sku">;
@@ -48,10 +48,13 @@ export async function fileUnderProducts(
     return label?.productName !== productName || label.sku !== sku;
   });
   for (const chunk of inChunks(changed)) {
-    const products = chunk.map(([skuKey, { productName: name, sku }]) => {
-      const sortName = foldText(name);
-      return { skuKey, sku, name, sortName, search: `${sortName} ${foldText(sku)}` };
-    });
+    const products = chunk.map(([skuKey, { productName: name, sku }]) => ({
+      skuKey,
+      sku,
+      name,
+      sortName: sortNameOf(name),
+      search: foldText(`${name} ${sku}`),
+    }));
     const rows = await db.query<ProductLabel & { skuKey: string }>(
       sql`INSERT INTO products (customer_id, sku_key, sku, name, sort_name, search)
         SELECT ${customerId}, * FROM json_to_recordset(${JSON.stringify(products)})
