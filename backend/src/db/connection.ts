@@ -17,7 +17,7 @@ export interface Database extends Models {
 
 /** In milliseconds. A server must fail fast; a command may run a long import and wait its turn. */
 const TIME_OUTS = {
-  server: { statement: 15_000, lock: 5_000, idleInTransaction: 60_000, pool: 3_000 },
+  server: { statement: 10_000, lock: 5_000, idleInTransaction: 60_000, pool: 3_000 },
   command: { statement: 600_000, lock: 120_000, idleInTransaction: 600_000, pool: 30_000 },
 };
 const POOL_SIZE = 10;
@@ -45,6 +45,12 @@ export function openDatabase(url: string, use: keyof typeof TIME_OUTS = "server"
       // a plan made for small customers on the index that the large ones need.
       options: "-c jit=off -c random_page_cost=1.1 -c DateStyle=ISO",
     },
+  });
+
+  // Sequelize marks a connection whose statement went unanswered, yet would still send it the
+  // transaction's ROLLBACK, and keep the caller waiting as long again.
+  sequelize.addHook("afterQuery", async (_options, { connection }) => {
+    if ("_invalid" in connection) await sequelize.connectionManager.destroyConnection(connection);
   });
 
   const statementNames = new Map<string, string>();

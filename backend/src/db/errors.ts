@@ -17,7 +17,7 @@ export function isUniqueViolation(error: unknown): boolean {
 
 // SQLSTATE: connection (08), rollback (40), resources (53), shutdown or time-out (57), lock time-out,
 // idle time-out and read-only standby; then socket failures.
-const PASSING_CODES = /^(08|40|53|57|55P03|25P03|25006|ECONN|EPIPE|ETIMEDOUT)/;
+const PASSING_CODES = /^(08|40|53|57|55P03|25P03|25006|ECONN|EHOST|ENET|EPIPE|ETIMEDOUT)/;
 // node-postgres gives these no code.
 const PASSING_MESSAGES =
   /^(Connection terminated|Query read timeout|Client (has|was) .*not queryable)/;
