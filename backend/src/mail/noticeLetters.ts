@@ -59,6 +59,8 @@ function orderItem(request: OperatorRequest, isCancellation: boolean): LetterIte
   return {
     title: `${request.dispatchId}: ${cartons(request.quantity)} of ${goods(request)}`,
     lines: present(
+      // After an outage this mail can follow the one about the cancellation, and must not undo it.
+      !isCancellation && request.status !== "pending" && `Already ${request.status}`,
       request.groupId && `One of ${request.groupSize} lines in ${request.groupId}`,
       `SKU: ${request.sku}`,
       `Dispatch on: ${dayjs(request.requestedDispatchDate).format("ddd D MMM YYYY")}`,

@@ -15,7 +15,7 @@ import { operatorRequestsById } from "../requests/operatorReads";
 export async function composeNotice(
   parts: Parts,
   transaction: Transaction,
-  notice: NoticeRow,
+  notice: Pick<NoticeRow, "customerId" | "userId">,
   events: ActivityEventRow[]
 ): Promise<{ to: string; letter: Letter } | undefined> {
   const { db, settings } = parts;

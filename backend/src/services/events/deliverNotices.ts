@@ -1,11 +1,14 @@
 import dayjs from "dayjs";
 import { Op, type Transaction } from "sequelize";
 import sql from "sql-template-tag";
+import type { Letter } from "../../mail/letter";
 import { isUndeliverable } from "../../mail/mailer";
 import type { ActivityEventRow, NoticeRow } from "../../models";
 import type { Parts } from "../../parts";
 import { composeNotice } from "./composeNotice";
 
+/** A mail server takes its time over each mail, and a sheet of decisions queues hundreds. */
+const MAILS_AT_ONCE = 8;
 const EVENTS_PER_MAIL = 200;
 const GROUP_WAIT_SECONDS = 120;
 const GROUP_RECHECK_SECONDS = 3;
@@ -39,49 +42,85 @@ async function isGroupUnfinished(
   return (await db.ShipmentRequest.count({ where, transaction })) > 0;
 }
 
-async function deliverBundle(
-  parts: Parts,
+type Bundle = Omit<NoticeRow, "eventId" | "dueAt">;
+
+async function postpone(
+  { db, clock }: Parts,
   transaction: Transaction,
-  due: NoticeRow
+  { customerId, bundle, attempts }: Bundle,
+  seconds: number
 ): Promise<void> {
-  const { db, log } = parts;
+  const dueAt = dayjs(clock()).add(seconds, "second").toDate();
+  await db.Notice.update({ dueAt, attempts }, { where: { customerId, bundle }, transaction });
+}
+
+async function eventsOf(
+  { db }: Parts,
+  transaction: Transaction,
+  { customerId, bundle }: Bundle
+): Promise<ActivityEventRow[]> {
   const notices = await db.Notice.findAll({
-    where: { customerId: due.customerId, bundle: due.bundle },
+    where: { customerId, bundle },
     order: ["eventId"],
     limit: EVENTS_PER_MAIL,
+    // This fails if the server before us sent them just after our snapshot was taken.
+    lock: transaction.LOCK.UPDATE,
     raw: true,
     transaction,
   });
-  const eventId = notices.map((notice) => notice.eventId);
-  const events = await db.ActivityEvent.findAll({
-    where: { id: eventId },
-    order: ["id"],
-    raw: true,
-    transaction,
-  });
+  const where = { id: notices.map(({ eventId }) => eventId) };
+  return db.ActivityEvent.findAll({ where, order: ["id"], raw: true, transaction });
+}
 
-  async function postpone(seconds: number, attempts: number): Promise<void> {
-    const dueAt = dayjs(parts.clock()).add(seconds, "second").toDate();
-    const where = { customerId: due.customerId, bundle: due.bundle };
-    await db.Notice.update({ dueAt, attempts }, { where, transaction });
-  }
+interface Delivery {
+  bundle: Bundle;
+  events: ActivityEventRow[];
+  mail?: { to: string; letter: Letter };
+}
 
-  if (due.userId && (await isGroupUnfinished(parts, transaction, events))) {
-    return postpone(GROUP_RECHECK_SECONDS, due.attempts);
-  }
-
-  const mail = await composeNotice(parts, transaction, due, events);
+/** Returns whether the mail is done with: sent, or given up. */
+async function send({ mailer, log, clock }: Parts, { events, mail }: Delivery): Promise<boolean> {
   try {
-    if (mail) await parts.mailer.send(mail.to, mail.letter);
+    if (mail) await mailer.send(mail.to, mail.letter);
   } catch (fault) {
-    const isStale = dayjs(parts.clock()).diff(events.at(-1)?.at, "day") >= GIVE_UP_DAYS;
-    if (!isStale && !isUndeliverable(fault)) {
-      log.warn({ fault, eventId: due.eventId }, "notice not sent; it will be tried again");
-      return postpone(retrySeconds(due.attempts + 1), due.attempts + 1);
+    const { id: eventId, at } = events.at(-1) ?? {};
+    if (dayjs(clock()).diff(at, "day") < GIVE_UP_DAYS && !isUndeliverable(fault)) {
+      log.warn({ fault, eventId }, "notice not sent; it will be tried again");
+      return false;
     }
-    log.error({ fault, eventId: due.eventId }, "notice given up");
+    log.error({ fault, eventId }, "notice given up");
   }
-  await db.Notice.destroy({ where: { eventId }, transaction });
+  return true;
+}
+
+async function deliverSome(parts: Parts, transaction: Transaction, dueBy: Date): Promise<void> {
+  const { db } = parts;
+  const bundles = await db.query<Bundle>(
+    sql`SELECT customer_id AS "customerId", bundle, user_id AS "userId", min(attempts) AS attempts
+      FROM notices WHERE due_at <= ${dueBy} GROUP BY 1, 2, 3 ORDER BY min(due_at) LIMIT ${MAILS_AT_ONCE}`,
+    transaction
+  );
+
+  const deliveries: Delivery[] = [];
+  for (const bundle of bundles) {
+    const events = await eventsOf(parts, transaction, bundle);
+    if (bundle.userId && (await isGroupUnfinished(parts, transaction, events))) {
+      await postpone(parts, transaction, bundle, GROUP_RECHECK_SECONDS);
+    } else {
+      const mail = await composeNotice(parts, transaction, bundle, events);
+      deliveries.push({ bundle, events, mail });
+    }
+  }
+
+  const isDone = await Promise.all(deliveries.map((delivery) => send(parts, delivery)));
+  for (const [index, { bundle, events }] of deliveries.entries()) {
+    if (isDone[index]) {
+      await db.Notice.destroy({ where: { eventId: events.map(({ id }) => id) }, transaction });
+    } else {
+      const attempts = bundle.attempts + 1;
+      await postpone(parts, transaction, { ...bundle, attempts }, retrySeconds(attempts));
+    }
+  }
 }
 
 /**
@@ -90,18 +129,17 @@ async function deliverBundle(
  */
 export async function deliverNotices(parts: Parts, signal?: AbortSignal): Promise<void> {
   const { db } = parts;
-  const firstDue = { where: { dueAt: { [Op.lte]: parts.clock() } }, order: ["dueAt"], raw: true };
+  const dueBy = parts.clock();
 
-  while (!signal?.aborted && (await db.Notice.findOne(firstDue))) {
-    const isOurTurn = await db.transaction(async (transaction) => {
+  while (!signal?.aborted && (await db.Notice.findOne({ where: { dueAt: { [Op.lte]: dueBy } } }))) {
+    // In a snapshot, so that a move made while a mail is being written is left wholly to the next.
+    const isOurTurn = await db.snapshot(async (transaction) => {
       const locks = await db.query(
         sql`SELECT 1 WHERE pg_try_advisory_xact_lock(hashtext('lotbay.notices'), 0)`,
         transaction
       );
-      if (locks.length === 0) return false;
-      const due = await db.Notice.findOne({ ...firstDue, transaction });
-      if (due) await deliverBundle(parts, transaction, due);
-      return true;
+      if (locks.length > 0) await deliverSome(parts, transaction, dueBy);
+      return locks.length > 0;
     });
     if (!isOurTurn) return;
   }
