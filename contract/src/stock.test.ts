@@ -1,0 +1,26 @@
+import { expect, test } from "vitest";
+import { findShortLines, proposeLines, shortStockRefusal } from "./stock";
+
+test("each short line is named with what remains, and one carton is singular", () => {
+  const available = { a: 1, b: 5, c: 0 };
+  const lines = Object.keys(available).map((batchId) => ({ batchId, quantity: 5 }));
+  expect(shortStockRefusal(findShortLines(lines, (id) => available[id])).message).toBe(
+    "Line 1: Only 1 carton remains. Line 3: Only 0 cartons remain"
+  );
+});
+
+const lot = (inwardDate, expiryDate = null) => ({ inwardDate, expiryDate, availableCartons: 10 });
+
+test("a lot may leave on its expiry date, but not the day after", () => {
+  const lots = [lot("2026-01-01", "2026-07-15")];
+  expect(proposeLines(lots, 4, "2026-07-15", 50).missingCartons).toBe(0);
+  expect(proposeLines(lots, 4, "2026-07-16", 50)).toEqual({ lines: [], missingCartons: 4 });
+});
+
+test("a proposal stops at the most lines that a form takes, and says what is missing", () => {
+  const lots = [lot("2026-03-01"), lot("2026-01-01"), lot("2026-02-01")];
+  expect(proposeLines(lots, 25, "2026-07-15", 2)).toEqual({
+    lines: [lots[1], lots[2]].map((batch) => ({ batch, quantity: 10 })),
+    missingCartons: 5,
+  });
+});
