@@ -14,6 +14,9 @@ import { Look } from "./theme/Look";
 
 void preventAutoHideAsync();
 
+// One element for good: rendering the router again would remount every screen, and lose what was typed.
+const ROUTER = <ExpoRoot context={routeFiles} />;
+
 /** All from the device, with no call to the API. Whatever cannot be read starts at its default. */
 function wake(): Promise<unknown> {
   return Promise.allSettled([
@@ -34,9 +37,7 @@ export function LotbayApp({ api }: { api: LotbayApi }): ReactNode {
   return (
     isAwake && (
       <OpenApiContext value={api}>
-        <Look>
-          <ExpoRoot context={routeFiles} />
-        </Look>
+        <Look>{ROUTER}</Look>
       </OpenApiContext>
     )
   );

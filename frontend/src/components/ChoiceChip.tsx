@@ -44,7 +44,7 @@ export function ChoiceChip({
           icon={
             icon && (() => <Icon name={icon} size={16} ink={selected ? "onPrimary" : "text"} />)
           }
-          style={[styles.chip, selected && styles.selectedChip]}
+          style={[styles.chip, icon && styles.withIcon, selected && styles.selectedChip]}
           textStyle={[styles.label, icon && styles.afterIcon, selected && styles.selectedLabel]}
         >
           {label}
@@ -76,6 +76,7 @@ const useStyles = paletteStyles((palette) => ({
   inert: { pointerEvents: "none" },
   cover: { position: "absolute", inset: 0 },
   chip: { borderRadius: corner.pill, backgroundColor: palette.hairline },
+  withIcon: { paddingLeft: space.xs },
   selectedChip: { backgroundColor: palette.primary },
   label: {
     ...typeStyle(14, "medium"),

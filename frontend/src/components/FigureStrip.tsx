@@ -36,7 +36,7 @@ export function FigureStrip({ figures }: { figures: Figure[] }): ReactNode {
 export function LeadFigure({ value, label }: Figure): ReactNode {
   return (
     <View style={useStyles().lead}>
-      <Words size={30} weight="bold" maxFontSizeMultiplier={1.4}>
+      <Words size={value.length > 10 ? 24 : 30} weight="bold" maxFontSizeMultiplier={1.4}>
         {value}
       </Words>
       <Words size={12} ink="quiet">

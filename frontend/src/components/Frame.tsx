@@ -1,4 +1,4 @@
-import { useFocusEffect } from "expo-router";
+import { useFocusEffect, useIsFocused } from "expo-router";
 import {
   createContext,
   useCallback,
@@ -9,7 +9,8 @@ import {
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useFocusedFieldInView } from "@/hooks/useFocusedFieldInView";
-import { keyboardScrolling, setWindowTitle } from "@/platform/window";
+import { keyboardScrolling } from "@/platform/keyboard";
+import { screenBehind, setWindowTitle } from "@/platform/window";
 import { paletteStyles } from "@/theme/palette";
 import { measure, space } from "@/theme/scales";
 
@@ -26,7 +27,11 @@ export function Frame({ title, children }: PropsWithChildren<{ title: string }>)
       behavior="padding"
       role={isPane ? "complementary" : "main"}
       aria-label={isPane ? title : undefined}
-      style={[useStyles().frame, { paddingLeft: left, paddingRight: right }]}
+      style={[
+        useStyles().frame,
+        { paddingLeft: left, paddingRight: right },
+        !useIsFocused() && screenBehind.style,
+      ]}
     >
       {children}
     </KeyboardAvoidingView>

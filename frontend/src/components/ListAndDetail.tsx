@@ -1,7 +1,8 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useCallback, type PropsWithChildren, type ReactNode } from "react";
+import { useCallback, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useIsWide } from "@/hooks/useIsWide";
+import { borrowFocus } from "@/platform/keyboard";
 import { paletteStyles } from "@/theme/palette";
 import { measure } from "@/theme/scales";
 import { PaneContext } from "./Frame";
@@ -36,14 +37,14 @@ const closePane = (): void => router.setParams({ open: undefined });
 export function ListAndDetail({
   detail,
   children,
-}: PropsWithChildren<{ detail: ReactNode }>): ReactNode {
+}: PropsWithChildren<{ detail?: ReactElement | "" }>): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
   return (
     <View style={styles.both}>
       <View style={detail && !isWide ? styles.hidden : styles.whole}>{children}</View>
       {detail && (
-        <View style={isWide ? styles.pane : styles.whole}>
+        <View key={detail.key} ref={borrowFocus} style={isWide ? styles.pane : styles.whole}>
           <PaneContext value={closePane}>{detail}</PaneContext>
         </View>
       )}

@@ -6,7 +6,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsWide } from "@/hooks/useIsWide";
 import type { LiveList } from "@/hooks/useLiveQuery";
 import { usePullControl } from "@/hooks/useRefresh";
-import { inBrowser, keyboardOrder, keyboardScrolling } from "@/platform/window";
+import { keyboardOrder, keyboardScrolling } from "@/platform/keyboard";
+import { inBrowser, stickToTop } from "@/platform/window";
 import { useIsReachable } from "@/store/connection";
 import { paletteStyles, usePalette } from "@/theme/palette";
 import { corner, measure, space } from "@/theme/scales";
@@ -120,6 +121,7 @@ export function LongList<Item>(props: LongListProps<Item>): ReactNode {
           paddingHorizontal: isWide && look !== "bare" ? space.xl : space.lg,
           paddingBottom: useSafeAreaInsets().bottom,
         }}
+        ListHeaderComponentStyle={columns && !header ? stickToTop : undefined}
         ListHeaderComponent={
           <>
             {header && <View style={styles.header}>{header}</View>}

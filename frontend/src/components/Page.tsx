@@ -1,5 +1,5 @@
 import { useContext, type PropsWithChildren, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useIsWide } from "@/hooks/useIsWide";
 import type { Live } from "@/hooks/useLiveQuery";
 import { usePullControl, useRefresh } from "@/hooks/useRefresh";
@@ -44,7 +44,9 @@ export function Page({
 }: PageProps): ReactNode {
   const closePane = useContext(PaneContext);
   const refresh = useRefresh();
-  const asPageHeading = useIsWide() && (kind === "tab" || kind === "section");
+  const isWide = useIsWide();
+  const isBesideList = isWide && closePane !== null;
+  const asPageHeading = isWide && (kind === "tab" || kind === "section");
 
   const closes = closePane !== null || kind === "form";
   const leading =
@@ -65,7 +67,7 @@ export function Page({
   return (
     <Frame title={title}>
       <TopBar title={title} subtitle={subtitle} leading={leading} asPageHeading={asPageHeading}>
-        {inBrowser && live && (
+        {inBrowser && live && !isBesideList && (
           <GlyphButton
             label="Refresh"
             icon="refresh-outline"
@@ -107,7 +109,16 @@ export function PageBody({
 
 /** Search and filters, which stay in place above a list. */
 export function Toolbar({ children }: PropsWithChildren): ReactNode {
-  return <View style={[styles.toolbar, useIsWide() && styles.wideToolbar]}>{children}</View>;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      style={styles.toolbarRoom}
+      contentContainerStyle={[styles.toolbar, useIsWide() && styles.wideToolbar]}
+    >
+      {children}
+    </ScrollView>
+  );
 }
 
 /** The part of a toolbar that takes a whole line on a phone, and the spare room on a wide screen. */
@@ -118,6 +129,8 @@ export function ToolbarStretch({ children }: PropsWithChildren): ReactNode {
 const styles = StyleSheet.create({
   mark: { paddingLeft: space.sm },
   lined: { alignSelf: "flex-start", paddingHorizontal: space.xl },
+  // With very large text the toolbar scrolls, so that the list keeps most of the screen.
+  toolbarRoom: { flexGrow: 0, flexShrink: 0, maxHeight: "35%" },
   toolbar: {
     flexDirection: "row",
     flexWrap: "wrap",

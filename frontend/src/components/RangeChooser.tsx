@@ -10,7 +10,7 @@ import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { showDay, showRange } from "@/services/wording";
 import { ActionButton } from "./ActionButton";
 import { ChipRow, ChoiceChip } from "./ChoiceChip";
-import { RangePicker } from "./DayPicker";
+import { DayPicker } from "./DayPicker";
 import { SheetBody } from "./Sheet";
 import { Words } from "./Words";
 
@@ -31,6 +31,12 @@ export const RANGE_PRESETS = {
 
 export function isSameRange(one: DayRange, other: DayRange): boolean {
   return one.from === other.from && one.to === other.to;
+}
+
+/** A second day completes the range, in either order. Any other starts a new one. */
+function withDay({ from, to }: DayRange, day: Day): DayRange {
+  if (!from || to) return { from: day };
+  return day < from ? { from: day, to: from } : { from, to: day };
 }
 
 interface RangeChooserProps extends PropsWithChildren {
@@ -64,9 +70,15 @@ export function RangeChooser({
         }
       >
         <Words role="status" ink="quiet">
-          {showRange(whole, showDay) ?? "Choose the first day, then the last."}
+          {picked.from
+            ? `${showRange(picked, showDay)}${picked.to ? "" : ". Now choose the last day."}`
+            : "Choose the first day, then the last."}
         </Words>
-        <RangePicker range={picked} onChange={setPicked} />
+        <DayPicker
+          day={whole.to}
+          marked={picked}
+          onPick={(day) => setPicked(withDay(picked, day))}
+        />
       </SheetBody>
     );
   }

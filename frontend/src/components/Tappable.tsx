@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from "react-native";
 import { useMotion } from "@/hooks/useMotion";
-import { pressOnSpace } from "@/platform/window";
+import { pressOnSpace } from "@/platform/keyboard";
 
 interface TappableProps extends Omit<PressableProps, "style" | "onPress"> {
   style?: StyleProp<ViewStyle>;

@@ -3,7 +3,7 @@ import ionicons from "@react-native-vector-icons/ionicons/fonts/Ionicons.ttf";
 import { Asset } from "expo-asset";
 import { loadAsync } from "expo-font";
 import { Platform } from "react-native";
-import { FONT_FAMILIES } from "@/theme/scales";
+import { FONT_FAMILIES, FONT_WEIGHTS, type TypeWeight } from "@/theme/scales";
 
 const LATIN_EXTENDED =
   "U+0100-0130, U+0132-0151, U+0154-02BA, U+1E00-1E9F, U+20A0-20AB, U+20AD-20C0";
@@ -15,27 +15,29 @@ function declareFace(family: string, file: number, options: FontFaceDescriptors)
 /** A phone reads its fonts from the app before the first screen. A browser fetches only those it needs, and does not wait. */
 export const prepareFonts: () => Promise<void> = Platform.select({
   web: async () => {
-    const files: Record<string, [latin: number, extended: number]> = {
-      [FONT_FAMILIES.regular]: [
+    const files: Record<TypeWeight, [latin: number, extended: number]> = {
+      regular: [
         require("@fontsource/inter/files/inter-latin-400-normal.woff2"),
         require("@fontsource/inter/files/inter-latin-ext-400-normal.woff2"),
       ],
-      [FONT_FAMILIES.medium]: [
+      medium: [
         require("@fontsource/inter/files/inter-latin-500-normal.woff2"),
         require("@fontsource/inter/files/inter-latin-ext-500-normal.woff2"),
       ],
-      [FONT_FAMILIES.semibold]: [
+      semibold: [
         require("@fontsource/inter/files/inter-latin-600-normal.woff2"),
         require("@fontsource/inter/files/inter-latin-ext-600-normal.woff2"),
       ],
-      [FONT_FAMILIES.bold]: [
+      bold: [
         require("@fontsource/inter/files/inter-latin-700-normal.woff2"),
         require("@fontsource/inter/files/inter-latin-ext-700-normal.woff2"),
       ],
     };
-    for (const [family, [latin, extended]] of Object.entries(files)) {
-      declareFace(family, latin, { display: "swap" });
-      declareFace(family, extended, { display: "swap", unicodeRange: LATIN_EXTENDED });
+    for (const name of Object.keys(files) as TypeWeight[]) {
+      const [latin, extended] = files[name];
+      const face = { display: "swap", weight: FONT_WEIGHTS[name] } as const;
+      declareFace(FONT_FAMILIES[name], latin, face);
+      declareFace(FONT_FAMILIES[name], extended, { ...face, unicodeRange: LATIN_EXTENDED });
     }
     declareFace("Ionicons", ionicons, { display: "block" });
   },

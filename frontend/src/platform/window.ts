@@ -1,29 +1,36 @@
-// What only a browser's window has: a title, other tabs, a close button and a Tab key.
-import type { KeyboardEvent } from "react";
+// What only a browser's window has: a title, other tabs, and buttons to go back and to close.
 import { Appearance, Platform } from "react-native";
 import "./page.css";
 
 export const inBrowser = Platform.OS === "web";
 
-function listen<Name extends keyof WindowEventMap>(
-  name: Name,
-  listener: (event: WindowEventMap[Name]) => void
-): (() => void) | undefined {
-  if (!inBrowser) return undefined;
-  window.addEventListener(name, listener);
-  return () => window.removeEventListener(name, listener);
-}
-
 export function setWindowTitle(title: string): void {
   if (inBrowser) document.title = `${title} · Lotbay`;
 }
 
-export function askBeforeClosing(): (() => void) | undefined {
-  return listen("beforeunload", (event) => event.preventDefault());
+let hold: { state: unknown; address: string; onBackButton(): void } | undefined;
+
+// Added as this module loads, so that they come before the router's own listener.
+if (inBrowser) {
+  window.addEventListener("beforeunload", (event) => hold && event.preventDefault());
+  window.addEventListener("popstate", (event) => {
+    if (!hold) return;
+    event.stopImmediatePropagation();
+    history.pushState(hold.state, "", hold.address);
+    hold.onBackButton();
+  });
+}
+
+/** Holds the page against closing, reloading and the back button, which the router cannot refuse. */
+export function holdPage(onBackButton: () => void): () => void {
+  if (inBrowser) hold = { state: history.state, address: location.href, onBackButton };
+  return () => (hold = undefined);
 }
 
 export function onChangeInAnotherTab(listener: () => void): (() => void) | undefined {
-  return listen("storage", listener);
+  if (!inBrowser) return undefined;
+  window.addEventListener("storage", listener);
+  return () => window.removeEventListener("storage", listener);
 }
 
 /** Makes what the system draws (keyboards, scroll bars, focus rings) match the app. */
@@ -34,32 +41,14 @@ export function applyScheme(choice: "system" | "light" | "dark", focusColour: st
   style.setProperty("--focus-colour", focusColour);
 }
 
-function moveFocusByRow(event: KeyboardEvent<HTMLElement>): void {
-  const step = { ArrowDown: 1, ArrowUp: -1, Tab: event.shiftKey ? -1 : 1 }[event.key];
-  const row = (event.target as HTMLElement).closest<HTMLElement>("[data-row]");
-  if (!step || !row) return;
-  const selector = `[data-row="${Number(row.dataset.row) + step}"] [tabindex="0"]`;
-  const next = event.currentTarget.querySelector<HTMLElement>(selector);
-  if (!next) return;
-  event.preventDefault();
-  next.focus();
-}
-
-/** A list recycles its rows, so their order in the page is not the order seen. These restore it for the keyboard. */
-export const keyboardOrder = {
-  list: inBrowser ? { onKeyDown: moveFocusByRow } : {},
-  row: (index: number): object => (inBrowser ? { dataSet: { row: index } } : {}),
+/**
+ * A screen behind another keeps its layout in a browser, or its list would lose its place.
+ * `stackOptions` keeps it laid out, and `style` takes it out of sight and out of the Tab key's way.
+ */
+export const screenBehind = {
+  stackOptions: inBrowser ? ({ presentation: "containedTransparentModal" } as const) : {},
+  style: (inBrowser ? { visibility: "hidden" } : {}) as object,
 };
 
-/** A browser presses only buttons with the space bar, though people expect it of checkboxes and radios too. */
-export function pressOnSpace(onPress: () => void): object {
-  const onKeyDown = (event: KeyboardEvent): void => {
-    if (event.key !== " ") return;
-    event.preventDefault();
-    onPress();
-  };
-  return inBrowser ? { onKeyDown } : {};
-}
-
-/** Lets the keyboard reach, and so scroll, an area that may hold nothing else to focus. */
-export const keyboardScrolling: object = inBrowser ? { tabIndex: 0 } : {};
+/** Keeps a table's head in view while its rows scroll. */
+export const stickToTop = (inBrowser ? { position: "sticky", top: 0, zIndex: 1 } : {}) as object;

@@ -14,10 +14,14 @@ import { corner, measure, space } from "@/theme/scales";
 import { goToTab, startRequest } from "./navigation";
 import { placeOf, PLACES, TABS, type Place } from "./places";
 
-function goTo(place: Place): void {
+const FORM_PATH = "/requests/new";
+
+/** From one place to another the history grows, so that back retraces it. A detail or a form is closed on the way. */
+function goTo(place: Place, from: string): void {
   const tab = TABS.find((one) => one === place);
-  if (tab) goToTab(tab.path);
-  else router.navigate(place.path);
+  if (from === placeOf(from)?.path) router.navigate(place.path);
+  else if (tab) goToTab(tab.path);
+  else router.replace(place.path);
 }
 
 export function SideMenu(): ReactNode {
@@ -38,7 +42,7 @@ export function SideMenu(): ReactNode {
         <ActionButton
           label="New request"
           icon="add"
-          disabled={pathname === "/requests/new"}
+          disabled={pathname === FORM_PATH}
           onPress={startRequest}
         />
         <Column role="tablist" aria-orientation="vertical" gap="xs" style={styles.places}>
@@ -47,7 +51,7 @@ export function SideMenu(): ReactNode {
               key={place.path}
               role="tab"
               aria-selected={place === active}
-              onPress={() => goTo(place)}
+              onPress={() => goTo(place, pathname)}
               style={[styles.place, place === active && styles.active]}
             >
               <Icon

@@ -1,6 +1,7 @@
 import { Redirect, Stack, useGlobalSearchParams, useUnstableGlobalHref } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useMotion } from "@/hooks/useMotion";
+import { screenBehind } from "@/platform/window";
 import { useSignIn } from "@/store/session";
 import { later } from "./later";
 
@@ -8,7 +9,13 @@ const Shell = later("ShellLayout");
 
 export function ScreenStack(): ReactNode {
   return (
-    <Stack screenOptions={{ headerShown: false, animation: useMotion() ? "default" : "none" }} />
+    <Stack
+      screenOptions={{
+        ...screenBehind.stackOptions,
+        headerShown: false,
+        animation: useMotion() ? "default" : "none",
+      }}
+    />
   );
 }
 

@@ -38,7 +38,8 @@ function paperTheme(scheme: Scheme): MD3Theme {
       surface: palette.card,
       onSurface: palette.text,
       surfaceVariant: palette.well,
-      onSurfaceVariant: palette.quiet,
+      // The calendar fades this for its month names.
+      onSurfaceVariant: palette.text,
       inverseSurface: palette.text,
       inverseOnSurface: palette.page,
       outline: palette.inputEdge,

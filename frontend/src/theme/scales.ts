@@ -22,6 +22,13 @@ export const FONT_FAMILIES = {
   bold: "Inter_700Bold",
 } as const;
 
+export const FONT_WEIGHTS = {
+  regular: "400",
+  medium: "500",
+  semibold: "600",
+  bold: "700",
+} as const;
+
 const LINE_HEIGHTS = { 12: 17, 14: 20, 16: 22, 18: 24, 20: 26, 24: 30, 30: 36 } as const;
 
 export type TypeSize = keyof typeof LINE_HEIGHTS;
@@ -41,6 +48,8 @@ export function typeStyle(
       : `${pixels / 16}rem`) as unknown as number;
   return {
     fontFamily: `${fontFamily}, system-ui, sans-serif`,
+    // For scripts that Inter lacks.
+    fontWeight: FONT_WEIGHTS[weight],
     fontSize: rem(size),
     lineHeight: rem(LINE_HEIGHTS[size]),
   };

@@ -136,18 +136,18 @@ const AVAILABLE_COLUMN: ColumnSpec<Counts> = {
 export const BATCH_COLUMNS: ColumnSpec<Batch>[] = [
   {
     title: "Product",
-    flex: 2.4,
+    flex: 2.7,
     strong: true,
     text: (batch) => batch.productName,
     caption: (batch) => batch.company,
   },
   {
     title: "Batch / lot",
-    flex: 1.7,
+    flex: 1.9,
     text: (batch) => batch.lotNumber || "–",
     caption: expiryWords,
   },
-  { title: "Inward", flex: 1.35, text: (batch) => showDay(batch.inwardDate) },
+  { title: "Inward", flex: 1.4, text: (batch) => showDay(batch.inwardDate) },
   {
     ...AVAILABLE_COLUMN,
     caption: (batch) =>

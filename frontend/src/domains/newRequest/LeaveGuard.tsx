@@ -1,19 +1,27 @@
 import { useNavigation } from "expo-router";
-import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
+import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useState, type ReactNode } from "react";
 import { ActionButton } from "@/components/ActionButton";
 import { Sheet, SheetBody } from "@/components/Sheet";
 import { Words } from "@/components/Words";
-import { askBeforeClosing } from "@/platform/window";
+import { holdPage } from "@/platform/window";
+import { goBack } from "@/routing/navigation";
 
 /** Asks before a half-filled form is left, whichever way the user leaves. */
 export function LeaveGuard({ isOn }: { isOn: boolean }): ReactNode {
   const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction>();
+  const [leaving, setLeaving] = useState<{ go(): void; isConfirmed?: boolean }>();
   const stay = (): void => setLeaving(undefined);
+  const isGuarding = isOn && !leaving?.isConfirmed;
 
-  usePreventRemove(isOn, ({ data }) => setLeaving(data.action));
-  useEffect(() => (isOn ? askBeforeClosing() : undefined), [isOn]);
+  usePreventRemove(isGuarding, ({ data }) =>
+    setLeaving({ go: () => navigation.dispatch(data.action) })
+  );
+  useEffect(
+    () => (isGuarding ? holdPage(() => setLeaving({ go: goBack })) : undefined),
+    [isGuarding]
+  );
+  useEffect(() => void (leaving?.isConfirmed && leaving.go()), [leaving]);
 
   return (
     <Sheet title="Discard this request?" isOpen={leaving !== undefined} onClose={stay}>
@@ -25,7 +33,7 @@ export function LeaveGuard({ isOn }: { isOn: boolean }): ReactNode {
               grow
               danger
               label="Discard"
-              onPress={() => leaving && navigation.dispatch(leaving)}
+              onPress={() => leaving && setLeaving({ ...leaving, isConfirmed: true })}
             />
           </>
         }

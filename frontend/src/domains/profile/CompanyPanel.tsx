@@ -51,18 +51,20 @@ export function CompanyPanel({ account }: { account: Account }): ReactNode {
             <Words weight="medium">{warehouseName}</Words>
           </Column>
         </Row>
-        {warehousePhone && (
+        <Row gap="xs">
+          {warehousePhone && (
+            <GlyphButton
+              label="Call the warehouse"
+              icon="call-outline"
+              onPress={() => reach(`tel:${warehousePhone.replace(/[^\d+]/g, "")}`, warehousePhone)}
+            />
+          )}
           <GlyphButton
-            label="Call the warehouse"
-            icon="call-outline"
-            onPress={() => reach(`tel:${warehousePhone.replace(/[^\d+]/g, "")}`, warehousePhone)}
+            label="Mail the warehouse"
+            icon="mail-outline"
+            onPress={() => reach(`mailto:${warehouseEmail}`, warehouseEmail)}
           />
-        )}
-        <GlyphButton
-          label="Mail the warehouse"
-          icon="mail-outline"
-          onPress={() => reach(`mailto:${warehouseEmail}`, warehouseEmail)}
-        />
+        </Row>
       </Row>
     </Panel>
   );

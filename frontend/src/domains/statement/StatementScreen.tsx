@@ -10,11 +10,13 @@ import { LongList, type EntryProps } from "@/components/LongList";
 import { Page } from "@/components/Page";
 import { isSameRange, RANGE_PRESETS, RangeChooser } from "@/components/RangeChooser";
 import { Sheet } from "@/components/Sheet";
+import type { ColumnSpec } from "@/components/TableParts";
 import { SectionLabel } from "@/components/Words";
+import { useIsWide } from "@/hooks/useIsWide";
 import { useLiveList, useLiveQuery } from "@/hooks/useLiveQuery";
 import { useSheet } from "@/hooks/useSheet";
 import { useUserApi } from "@/services/apiContext";
-import { showDay, showRange } from "@/services/wording";
+import { showChange, showCount, showDay, showRange } from "@/services/wording";
 import { space } from "@/theme/scales";
 import { AgeBars } from "./AgeBars";
 import { BalanceRow, BalanceSummary } from "./BalanceParts";
@@ -90,6 +92,15 @@ function ProductBalanceEntry({ item, onPress }: EntryProps<ProductBalance>): Rea
   return <BalanceRow title={item.productName} balance={item} onPress={onPress} />;
 }
 
+const COLUMNS: ColumnSpec<ProductBalance>[] = [
+  { title: "Product", flex: 3, strong: true, text: (row) => row.productName },
+  { title: "Opening", flex: 1, numeric: true, text: (row) => showCount(row.opening) },
+  { title: "Received", flex: 1, numeric: true, text: (row) => showChange(row.received) },
+  { title: "Dispatched", flex: 1, numeric: true, text: (row) => showChange(-row.dispatched) },
+  { title: "Adjusted", flex: 1, numeric: true, text: (row) => showChange(row.adjusted) },
+  { title: "Closing", flex: 1, numeric: true, strong: true, text: (row) => showCount(row.closing) },
+];
+
 const byProductId = ({ productId }: ProductBalance): string => productId;
 
 export function StatementScreen(): ReactNode {
@@ -111,6 +122,7 @@ export function StatementScreen(): ReactNode {
         list={list}
         idOf={byProductId}
         Entry={ProductBalanceEntry}
+        columns={useIsWide() && COLUMNS}
         onOpen={({ productId }) =>
           router.push({ pathname: "/statement/[productId]", params: { productId, ...period } })
         }
