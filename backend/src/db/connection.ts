@@ -22,6 +22,18 @@ const TIME_OUTS = {
 };
 const POOL_SIZE = 10;
 
+const SESSION_SETTINGS = [
+  // Compiling a plan takes longer than our statements take to run.
+  "jit=off",
+  // This keeps a plan made for small customers on the index that the large ones need.
+  "random_page_cost=1.1",
+  "DateStyle=ISO",
+  // Sequelize would set these after connecting, and leave the connection open for ever if that timed out.
+  "TimeZone=UTC",
+  "client_min_messages=warning",
+  "standard_conforming_strings=on",
+];
+
 export function openDatabase(url: string, use: keyof typeof TIME_OUTS = "server"): Database {
   const { ssl, ...address } = databaseAddress(url);
   const timeOuts = TIME_OUTS[use];
@@ -30,6 +42,7 @@ export function openDatabase(url: string, use: keyof typeof TIME_OUTS = "server"
     dialect: "postgres",
     dialectModule: pg,
     logging: false,
+    keepDefaultTimezone: true,
     define: { underscored: true, timestamps: false },
     pool: { max: POOL_SIZE, acquire: timeOuts.pool, idle: 60_000 },
     dialectOptions: {
@@ -41,9 +54,8 @@ export function openDatabase(url: string, use: keyof typeof TIME_OUTS = "server"
       query_timeout: timeOuts.statement + 1_000,
       lock_timeout: timeOuts.lock,
       idle_in_transaction_session_timeout: timeOuts.idleInTransaction,
-      // Compiling a plan takes longer than our statements take to run. The lower page cost keeps
-      // a plan made for small customers on the index that the large ones need.
-      options: "-c jit=off -c random_page_cost=1.1 -c DateStyle=ISO",
+      options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(" "),
+      clientMinMessages: "ignore",
     },
   });
 
