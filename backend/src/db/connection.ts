@@ -42,6 +42,7 @@ export function openDatabase(url: string, use: keyof typeof TIME_OUTS = "server"
     dialect: "postgres",
     dialectModule: pg,
     logging: false,
+    // @ts-expect-error Sequelize reads this option, but its types list it only under Config.
     keepDefaultTimezone: true,
     define: { underscored: true, timestamps: false },
     pool: { max: POOL_SIZE, acquire: timeOuts.pool, idle: 60_000 },
