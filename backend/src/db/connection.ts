@@ -1,5 +1,5 @@
 import pg from "pg";
-import { QueryTypes, Sequelize, Transaction } from "sequelize";
+import { QueryTypes, Sequelize, Transaction, type Config, type Options } from "sequelize";
 import type { Sql } from "sql-template-tag";
 import { defineModels, type Models } from "../models";
 import { databaseAddress } from "./address";
@@ -37,12 +37,11 @@ const SESSION_SETTINGS = [
 export function openDatabase(url: string, use: keyof typeof TIME_OUTS = "server"): Database {
   const { ssl, ...address } = databaseAddress(url);
   const timeOuts = TIME_OUTS[use];
-  const sequelize = new Sequelize({
+  const options: Options & Pick<Config, "keepDefaultTimezone"> = {
     ...address,
     dialect: "postgres",
     dialectModule: pg,
     logging: false,
-    // @ts-expect-error Sequelize reads this option, but its types list it only under Config.
     keepDefaultTimezone: true,
     define: { underscored: true, timestamps: false },
     pool: { max: POOL_SIZE, acquire: timeOuts.pool, idle: 60_000 },
@@ -58,7 +57,8 @@ export function openDatabase(url: string, use: keyof typeof TIME_OUTS = "server"
       options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(" "),
       clientMinMessages: "ignore",
     },
-  });
+  };
+  const sequelize = new Sequelize(options);
 
   // Sequelize marks a connection whose statement went unanswered, yet would still send it the
   // transaction's ROLLBACK, and keep the caller waiting as long again.
