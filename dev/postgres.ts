@@ -3,21 +3,28 @@ import pg from "pg";
 import { loadEnvironment, readDatabaseUrl, SetupError } from "../backend/src/config";
 import { databaseAddress } from "../backend/src/db/address";
 
-/** Runs statements on a connection of their own, and returns the last one's rows. */
-export async function runSql(
+/** Lends a connection of its own to `work`. */
+export async function withClient<Result>(
   url: string,
-  ...statements: string[]
-): Promise<Record<string, unknown>[]> {
+  work: (client: pg.Client) => Promise<Result>
+): Promise<Result> {
   const { username: user, ...address } = databaseAddress(url);
   const client = new pg.Client({ ...address, user, connectionTimeoutMillis: 3_000 });
   try {
     await client.connect();
-    let rows = [];
-    for (const statement of statements) ({ rows } = await client.query(statement));
-    return rows;
+    return await work(client);
   } finally {
     await client.end();
   }
+}
+
+/** Returns the last statement's rows. */
+export function runSql(url: string, ...statements: string[]): Promise<Record<string, unknown>[]> {
+  return withClient(url, async (client) => {
+    let rows = [];
+    for (const statement of statements) ({ rows } = await client.query(statement));
+    return rows;
+  });
 }
 
 async function search(): Promise<string> {

@@ -12,6 +12,7 @@ import type { Parts } from "../backend/src/parts";
 import { inviteAgain } from "../backend/src/services/accounts/invitations";
 import { openSignIn } from "../backend/src/services/accounts/sessions";
 import { setUserActive } from "../backend/src/services/accounts/users";
+import { addApiKey } from "../backend/src/services/apiKeys";
 import { putCustomer } from "../backend/src/services/customers";
 import { addWarehouse } from "../backend/src/services/warehouses";
 import { openInbox, type Inbox } from "./inbox";
@@ -58,7 +59,7 @@ export async function callHttp<Body>(
   };
 }
 
-/** The real server, in this process, on an empty database. Queued mail leaves only when asked to. */
+/** The real server, in this process. Queued mail leaves only when asked to. */
 export async function openRealStage(
   databaseUrl: string,
   overrides: Record<string, string> = {}
@@ -76,7 +77,10 @@ export async function openRealStage(
   const log = openLog("info", { write: (line) => logLines.push(line) });
   const db = openDatabase(databaseUrl);
   const parts: Parts = { db, settings, log, mailer: createSmtpMailer(settings), clock: clock.now };
-  const { warehouse, apiKey } = await addWarehouse(parts, SAMPLE_WAREHOUSE);
+  const known = await db.Warehouse.findOne({ where: { code: SAMPLE_WAREHOUSE.code }, raw: true });
+  const { warehouse, apiKey } = known
+    ? { warehouse: known, ...(await addApiKey(parts, known, "Stage")) }
+    : await addWarehouse(parts, SAMPLE_WAREHOUSE);
 
   const server = buildApp(parts).listen(0, "127.0.0.1");
   await once(server, "listening");

@@ -113,6 +113,7 @@ test.each(Object.entries(SHEETS))(
         name: "sheet.xlsx",
         content: asXlsx([headers, row]),
       })),
+      withOne(xlsx, fc.nat(255)).map((content) => ({ name: "sheet.xlsx", content })),
       fc.record({ options: fc.tuple(fc.constantFrom(...OPTIONS), awkwardText) })
     );
 

@@ -1,6 +1,6 @@
 import { read, type CellObject, type WorkSheet } from "@e965/xlsx";
 import { Refusal } from "@lotbay/contract";
-import { unzipSync } from "fflate";
+import { unzipSync, zipSync } from "fflate";
 import { FormattedNumber, UNCALCULATED, type Cell, type GridRow } from "./cells";
 import { fileRefusal } from "./faults";
 import { assertFewRowEnds, assertSize } from "./limits";
@@ -11,16 +11,21 @@ export interface Worksheet {
   rows: GridRow[];
 }
 
-function assertWithinLimits(bytes: Buffer): void {
+/** The workbook without compression. SheetJS's own inflater can loop for ever on a damaged part. */
+function unpackWithinLimits(bytes: Buffer): Buffer {
+  const asBuffer = (part: Uint8Array): Buffer =>
+    Buffer.from(part.buffer, part.byteOffset, part.length);
   let unpackedBytes = 0;
-  const sheets = unzipSync(bytes, {
-    filter({ name, originalSize }) {
+  const parts = unzipSync(bytes, {
+    filter({ originalSize }) {
       assertSize((unpackedBytes += originalSize), " once unpacked");
-      return name.includes("worksheets/");
+      return true;
     },
   });
-  for (const { buffer, byteOffset, length } of Object.values(sheets))
-    assertFewRowEnds("</row>", Buffer.from(buffer, byteOffset, length));
+  for (const [name, part] of Object.entries(parts)) {
+    if (name.includes("worksheets/")) assertFewRowEnds("</row>", asBuffer(part));
+  }
+  return asBuffer(zipSync(parts, { level: 0 }));
 }
 
 /** General, text, grouped and scientific formats: none of them is part of a code. */
@@ -61,9 +66,8 @@ function toRows(sheet: WorkSheet): GridRow[] {
 
 export function readWorksheets(bytes: Buffer): Worksheet[] {
   try {
-    assertWithinLimits(bytes);
     // Without stubs, a formula that has no stored result would pass for an empty cell.
-    const { SheetNames, Sheets, Workbook } = read(bytes, {
+    const { SheetNames, Sheets, Workbook } = read(unpackWithinLimits(bytes), {
       dense: true,
       sheetStubs: true,
       cellDates: true,
