@@ -30,6 +30,7 @@ export function startExpo(
     EXPO_OFFLINE: "1",
     EXPO_NO_TELEMETRY: "1",
     EXPO_NO_TYPESCRIPT_SETUP: "1",
+    EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? "0" : "1",
     ...process.env,
     ...extraEnvironment,
   };

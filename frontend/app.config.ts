@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withAndroidManifest } from "expo/config-plugins";
 import manifest from "./package.json";
 import palettes from "./src/theme/palettes.json";
 
@@ -59,4 +60,9 @@ const config: ExpoConfig = {
   extra: { apiUrl },
 };
 
-export default config;
+// Android before 9 allows cleartext unless told not to. Debug builds override this for the bundler.
+export default withAndroidManifest(config, (project) => {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(project.modResults);
+  application.$["android:usesCleartextTraffic"] = "false";
+  return project;
+});

@@ -109,7 +109,7 @@ export function mountRoutes<Routes extends RouteTable, Caller>(
       if (route.file) return sendFile(response, route.file, answer as Download);
       if (!route.answer) return void response.end();
       response.setHeader("Content-Type", "application/json; charset=utf-8");
-      response.end(answer instanceof JsonText ? answer.text : JSON.stringify(answer));
+      response.end(Buffer.from(answer instanceof JsonText ? answer.text : JSON.stringify(answer)));
     });
   }
 }

@@ -75,7 +75,9 @@ export class Actions {
         isDone = true;
         return output;
       } finally {
-        const subject = invocation.argument.includes("@") ? undefined : invocation.argument;
+        // Until a command has succeeded, its argument could be anything, even a pasted key.
+        const subject =
+          isDone && !invocation.argument.includes("@") ? invocation.argument : undefined;
         log.info(
           { command: `${command.parent?.name()} ${command.name()}`, subject, isDone },
           "command"

@@ -102,7 +102,7 @@ function addUserCommands(program: Command, actions: Actions): void {
       users,
       "invite <email>",
       "mail a link that sets a first or a new password",
-      "users invite orders@harbour.example --customer HARBOUR"
+      "users invite ann@example.com --customer HARBOUR"
     ).option("--customer <code>", "the user's company; needed for a new user"),
     async ({ parts, warehouse, argument, options }) => {
       const email = parseInput(emailField, argument);
@@ -144,7 +144,7 @@ function addUserCommands(program: Command, actions: Actions): void {
 
   for (const { name, description, done, apply } of USER_CHANGES) {
     actions.forWarehouse(
-      subcommand(users, `${name} <email>`, description, `users ${name} orders@harbour.example`),
+      subcommand(users, `${name} <email>`, description, `users ${name} ann@example.com`),
       async ({ parts, warehouse, argument }) => {
         const data = await apply(parts, warehouse, { email: parseInput(emailField, argument) });
         parts.log.info({ action: `users ${name}`, resultId: data.id }, "operator action");
@@ -164,7 +164,7 @@ function addDeletionCommands(program: Command, actions: Actions): void {
       deletions,
       "add <email>",
       "record a request from someone who can no longer sign in",
-      "deletions add orders@harbour.example"
+      "deletions add ann@example.com"
     ),
     async ({ parts, warehouse, argument }) => {
       const email = parseInput(emailField, argument);

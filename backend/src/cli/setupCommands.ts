@@ -87,7 +87,7 @@ export function addSetupCommands(program: Command, actions: Actions): void {
       warehouses,
       "add <code>",
       "add a warehouse and print its first API key",
-      'warehouses add NORTH --name "Northgate Cold Store" --email desk@northgate.example --time-zone Europe/London --currency GBP'
+      'warehouses add NORTH --name "North Depot" --email desk@example.com --time-zone Europe/London --currency GBP'
     )
       .requiredOption("--name <name>", "as customers see it")
       .requiredOption("--email <address>", "where notices go, and where customers write")

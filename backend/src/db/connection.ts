@@ -21,6 +21,8 @@ const TIME_OUTS = {
   command: { statement: 600_000, lock: 120_000, idleInTransaction: 600_000, pool: 30_000 },
 };
 const POOL_SIZE = 10;
+/** Filters combine in thousands of ways, and a plan takes memory in every connection. The usual ones come early. */
+const MOST_PLANS_KEPT = 300;
 
 const SESSION_SETTINGS = [
   // Compiling a plan takes longer than our statements take to run.
@@ -70,8 +72,10 @@ export function openDatabase(url: string, use: keyof typeof TIME_OUTS = "server"
 
   // Sequelize 6 cannot name a statement, so this borrows a connection from its pool.
   async function prepared<Row extends object>({ text, values }: Sql): Promise<Row[]> {
-    const name = statementNames.get(text) ?? `lotbay_${statementNames.size}`;
-    statementNames.set(text, name);
+    if (!statementNames.has(text) && statementNames.size < MOST_PLANS_KEPT) {
+      statementNames.set(text, `lotbay_${statementNames.size}`);
+    }
+    const name = statementNames.get(text);
     const { connectionManager } = sequelize;
     const client = (await connectionManager.getConnection({ type: "write" })) as pg.Client;
     try {

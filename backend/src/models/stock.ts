@@ -35,6 +35,7 @@ export interface StockReportRow {
   id: string;
   customerId: string;
   asOf: Date;
+  statedAsOf: Date;
   digest: string;
   source: string;
   batchCount: number;
@@ -82,6 +83,7 @@ export function defineStockModels(sequelize: Sequelize): StockModels {
       id: serialKey(),
       customerId: BIGINT,
       asOf: DATE,
+      statedAsOf: DATE,
       digest: TEXT,
       source: TEXT,
       batchCount: INTEGER,

@@ -214,12 +214,12 @@ const monthEndRoutes = {
   },
 } as const satisfies RouteTable;
 
-/** The app's JSON routes, under `/api`. */
+/** The app's JSON routes, under `/api`. The busiest come first, since they are matched in order. */
 export const customerRoutes = {
-  ...accountRoutes,
   ...stockRoutes,
   ...requestRoutes,
   ...monthEndRoutes,
+  ...accountRoutes,
 };
 
 function fileRoute<Query extends z.ZodObject, Format extends FileFormat>(

@@ -1,5 +1,12 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useCallback, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useIsWide } from "@/hooks/useIsWide";
 import { borrowFocus } from "@/platform/keyboard";
@@ -34,6 +41,17 @@ export function useSelection(detailPath: "/batches" | "/requests"): Selection {
 
 const closePane = (): void => router.setParams({ open: undefined });
 
+function Pane({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  const view = useRef<View>(null);
+  useEffect(() => borrowFocus(view.current), []);
+  return (
+    <View ref={view} style={useIsWide() ? styles.pane : styles.whole}>
+      <PaneContext value={closePane}>{children}</PaneContext>
+    </View>
+  );
+}
+
 export function ListAndDetail({
   detail,
   children,
@@ -43,11 +61,7 @@ export function ListAndDetail({
   return (
     <View style={styles.both}>
       <View style={detail && !isWide ? styles.hidden : styles.whole}>{children}</View>
-      {detail && (
-        <View key={detail.key} ref={borrowFocus} style={isWide ? styles.pane : styles.whole}>
-          <PaneContext value={closePane}>{detail}</PaneContext>
-        </View>
-      )}
+      {detail && <Pane key={detail.key}>{detail}</Pane>}
     </View>
   );
 }

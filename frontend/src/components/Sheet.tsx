@@ -1,5 +1,11 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from "react-native";
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { ReactNativeModal } from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useFocusedFieldInView } from "@/hooks/useFocusedFieldInView";
@@ -7,7 +13,7 @@ import { useMotion } from "@/hooks/useMotion";
 import type { SheetState } from "@/hooks/useSheet";
 import { keyboardScrolling } from "@/platform/keyboard";
 import { inBrowser } from "@/platform/window";
-import { paletteStyles, usePalette } from "@/theme/palette";
+import { paletteStyles } from "@/theme/palette";
 import { corner, measure, space } from "@/theme/scales";
 import { GlyphButton } from "./ActionButton";
 import { Row } from "./Box";
@@ -34,7 +40,9 @@ export function Sheet({ isOpen, onClose, title, tall, children }: SheetProps): R
     <ReactNativeModal
       isVisible={isOpen}
       aria-label={title}
-      onBackdropPress={onClose}
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+      }
       onBackButtonPress={onClose}
       animationIn={isDialog ? "fadeIn" : "slideInUp"}
       animationOut={isDialog ? "fadeOut" : "slideOutDown"}
@@ -42,7 +50,6 @@ export function Sheet({ isOpen, onClose, title, tall, children }: SheetProps): R
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
-      backdropColor={usePalette().scrim}
       backdropOpacity={0.55}
       useNativeDriverForBackdrop={!inBrowser}
       deviceWidth={width}
@@ -107,6 +114,7 @@ export function SheetBody({
 
 const useStyles = paletteStyles((palette) => ({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: palette.scrim },
   stage: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   centred: { justifyContent: "center", alignItems: "center" },
   sheet: {

@@ -9,7 +9,7 @@ function rowControl(
   return list?.querySelector<HTMLElement>(`[data-row="${index}"] [tabindex="0"]`);
 }
 
-/** As a ref: moves the focus into a detail while it is there, and back to its row when it goes. */
+/** Moves the focus into a detail while it is there, and back to its row when it goes. */
 export function borrowFocus(detail: unknown): (() => void) | undefined {
   if (!inBrowser || !(detail instanceof HTMLElement)) return undefined;
   const row = document.activeElement?.closest<HTMLElement>("[data-row]");

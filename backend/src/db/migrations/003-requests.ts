@@ -72,7 +72,8 @@ CREATE TABLE buyers (
   delivery_address text NOT NULL,
   instructions text NOT NULL,
   last_request_id bigint NOT NULL,
-  PRIMARY KEY (customer_id, name_key)
+  PRIMARY KEY (customer_id, name_key),
+  FOREIGN KEY (last_request_id, customer_id) REFERENCES shipment_requests
 );
 CREATE INDEX ON buyers (customer_id, last_request_id);
 

@@ -1,4 +1,5 @@
 import { Refusal } from "@lotbay/contract";
+import DataLoader from "dataloader";
 import { Op, type Transaction } from "sequelize";
 import sql from "sql-template-tag";
 import type { UserCaller } from "../../auth/callers";
@@ -40,23 +41,46 @@ export async function openSignIn(
   return token;
 }
 
-export async function identifyUser({ db, clock }: Parts, token: string): Promise<UserCaller> {
-  const tokenHash = sha256(token);
-  const [signIn] = await db.prepared<UserCaller & { createdAt: Date; lastUsedAt: Date }>(sql`
-    SELECT s.user_id AS "userId", s.customer_id AS "customerId",
-      s.created_at AS "createdAt", s.last_used_at AS "lastUsedAt"
-    FROM sessions s JOIN users u ON u.id = s.user_id
-    WHERE s.token_hash = ${tokenHash} AND u.active`);
+type StoredSignIn = UserCaller & { isDueATouch: boolean };
 
+async function findSignIns(
+  { db, clock }: Parts,
+  tokenHashes: readonly string[]
+): Promise<(StoredSignIn | undefined)[]> {
   const now = clock();
   const cutoffs = signInCutoffs(now);
-  if (!signIn || signIn.createdAt <= cutoffs.createdAt || signIn.lastUsedAt <= cutoffs.lastUsedAt) {
-    throw new Refusal("signed_out");
-  }
-  if (now.getTime() - signIn.lastUsedAt.getTime() >= TOUCH_MS) {
-    await db.SignIn.update({ lastUsedAt: now }, { where: { tokenHash } });
-  }
-  return { userId: signIn.userId, customerId: signIn.customerId, tokenHash };
+  const rows = await db.prepared<StoredSignIn>(sql`
+    SELECT s.token_hash AS "tokenHash", s.user_id AS "userId", s.customer_id AS "customerId",
+      s.last_used_at <= ${new Date(now.getTime() - TOUCH_MS)} AS "isDueATouch"
+    FROM json_array_elements_text(${JSON.stringify([...new Set(tokenHashes)])}) wanted,
+      LATERAL (SELECT * FROM sessions WHERE token_hash = wanted LIMIT 1) s
+    WHERE s.created_at > ${cutoffs.createdAt} AND s.last_used_at > ${cutoffs.lastUsedAt}
+      AND (SELECT active FROM users WHERE id = s.user_id)`);
+  const byHash = new Map(rows.map((row) => [row.tokenHash, row]));
+  return tokenHashes.map((tokenHash) => byHash.get(tokenHash));
+}
+
+/**
+ * Returns the function that tells whose token a call bears. Calls that arrive together share one
+ * query. Nothing is cached, so a sign-in that has ended is refused at its very next call.
+ */
+export function userIdentifier(parts: Parts): (token: string) => Promise<UserCaller> {
+  const signIns = new DataLoader((hashes: readonly string[]) => findSignIns(parts, hashes), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
+  return async (token) => {
+    const signIn = await signIns.load(sha256(token));
+    if (!signIn) throw new Refusal("signed_out");
+    const { isDueATouch, ...caller } = signIn;
+    if (isDueATouch) {
+      await parts.db.SignIn.update(
+        { lastUsedAt: parts.clock() },
+        { where: { tokenHash: caller.tokenHash } }
+      );
+    }
+    return caller;
+  };
 }
 
 export async function endSignIn({ db }: Parts, { tokenHash }: UserCaller): Promise<void> {

@@ -21,10 +21,8 @@ export async function composeNotice(
   const { db, settings } = parts;
   const { customer, warehouse } = await customerAndWarehouse(parts, notice.customerId, transaction);
 
-  async function emailOf(id: string): Promise<string | undefined> {
-    return (
-      (await db.User.findOne({ where: { id, active: true }, transaction }))?.email ?? undefined
-    );
+  async function emailOf(where: { id: string; active?: true }): Promise<string | undefined> {
+    return (await db.User.findOne({ where, transaction }))?.email ?? undefined;
   }
 
   function requestsLetter([first, ...others]: OperatorRequest[]): Letter | undefined {
@@ -40,7 +38,7 @@ export async function composeNotice(
   async function letterFor({ type, userId }: ActivityEventRow): Promise<Letter | undefined> {
     if (type === "user.locked") return lockedLetter(warehouse.name);
     if (userId) {
-      const email = await emailOf(userId);
+      const email = await emailOf({ id: userId });
       const write =
         type === "user.password_forgotten"
           ? letters.forgottenPasswordLetter
@@ -59,7 +57,7 @@ export async function composeNotice(
     return requestsLetter(await operatorRequestsById(parts, ids, transaction));
   }
 
-  const to = notice.userId ? await emailOf(notice.userId) : warehouse.email;
+  const to = notice.userId ? await emailOf({ id: notice.userId, active: true }) : warehouse.email;
   const letter = events[0] && (await letterFor(events[0]));
   return to && letter ? { to, letter } : undefined;
 }

@@ -14,10 +14,10 @@ export const NO_SUCH_BATCH = "There is no such batch";
 
 const BATCH_FIELDS = raw(`
   b.id::text, b.customer_id::text AS "customerId", b.product_id::text AS "productId",
-  b.product_name AS "productName", b.sku, b.company, b.lot_number AS "lotNumber",
   b.inward_date AS "inwardDate", b.expiry_date AS "expiryDate", b.total_cartons AS "totalCartons",
   b.dispatched_cartons AS "dispatchedCartons", b.reserved_cartons AS "reservedCartons",
-  b.available_cartons AS "availableCartons", b.shortfall_cartons AS "shortfallCartons"`);
+  b.available_cartons AS "availableCartons", b.shortfall_cartons AS "shortfallCartons",
+  b.sku, b.lot_number AS "lotNumber", b.company, b.product_name AS "productName"`);
 
 export const STOCK_CONDITIONS: Record<NonNullable<BatchFilter["stock"]>, Sql> = {
   in: sql`in_stock`,

@@ -18,7 +18,8 @@ import type { Parts } from "../../parts";
 import { customerAndWarehouse } from "../customers";
 import { NO_SUCH_BATCH } from "../inventory/batches";
 import { ITS_BATCH, REQUEST_FIELDS } from "./fields";
-import { reserve, type Idempotency } from "./reserve";
+import type { Idempotency } from "./reserve";
+import { reserveInTurn } from "./reserveInTurn";
 
 async function assertDateIsAhead(parts: Parts, caller: UserCaller, form: NewGroup): Promise<void> {
   const now = parts.clock();
@@ -63,7 +64,11 @@ export async function createGroup(
     : undefined;
   try {
     await assertDateIsAhead(parts, caller, form);
-    const { requests, available } = await reserve(parts, caller, form, idempotency);
+    const { requests, available } = await reserveInTurn(parts, caller.customerId, {
+      userId: caller.userId,
+      form,
+      idempotency,
+    });
     if (requests) return requests;
     throw shortStockRefusal(
       findShortLines(form.lines, (batchId) => found(available.get(batchId), NO_SUCH_BATCH))

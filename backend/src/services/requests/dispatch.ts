@@ -1,5 +1,6 @@
 import { cartonsOnHand, cartonsWord, dayIn, invalidField, Refusal } from "@lotbay/contract";
 import type { DispatchDetails } from "@lotbay/contract/warehouse";
+import dayjs from "dayjs";
 import type { Transaction } from "sequelize";
 import sql from "sql-template-tag";
 import type { ShipmentRequestRow } from "../../models";
@@ -32,6 +33,28 @@ async function assertNoReportMayShowIt(
   }
 }
 
+/**
+ * Times from a clock that runs ahead are taken as the moment they arrive. So a report that shows a
+ * dispatch can land before it, though by the warehouse's clock it came after. Returns that report's time.
+ */
+async function reportThatOvertookIt(
+  { db }: Parts,
+  transaction: Transaction,
+  request: ShipmentRequestRow,
+  statedAt: Date,
+  booked: Date
+): Promise<Date | undefined> {
+  const [report] = await db.query<{ at: Date }>(
+    sql`SELECT m.at FROM stock_movements m
+      JOIN stock_reports r ON r.customer_id = m.customer_id AND r.as_of = m.at AND r.withdrawn_at IS NULL
+      WHERE m.batch_id = ${request.batchId} AND m.kind = 'dispatched_outside'
+        AND m.at >= ${request.createdAt} AND m.at < ${booked} AND r.stated_as_of >= ${statedAt}
+      ORDER BY m.at LIMIT 1`,
+    transaction
+  );
+  return report?.at;
+}
+
 async function dispatchTime(
   parts: Parts,
   transaction: Transaction,
@@ -41,7 +64,8 @@ async function dispatchTime(
 ): Promise<Date> {
   const now = parts.clock();
   const stated = moment ? placeMoment(moment, timeZone) : undefined;
-  if (stated && stated.latest < request.createdAt) {
+  // To the second, since that is how finely people are shown, and can state, a time.
+  if (stated && dayjs(stated.at).isBefore(request.createdAt, "second")) {
     const made = wallClock(timeZone)(request.createdAt);
     throw invalidField("dispatchedAt", `That is before the request was made, at ${made}`);
   }
@@ -52,10 +76,11 @@ async function dispatchTime(
     // No report so far shows it, so it comes after them all, even one from a server whose clock is ahead.
     return latestOf(now.getTime(), request.createdAt.getTime(), Number(batch.reportedAt) + 1);
   }
-  return latestOf(
+  const booked = latestOf(
     notAfterNow(stated.at, now, "dispatchedAt").getTime(),
     request.createdAt.getTime()
   );
+  return (await reportThatOvertookIt(parts, transaction, request, stated.at, booked)) ?? booked;
 }
 
 /** A later report that counts the batch has the last word, so then the dispatch cannot be short. */

@@ -4,19 +4,21 @@ import { instant } from "../../db/sql";
 
 export const NO_SUCH_REQUEST = "There is no such request";
 
-/** A request `r` and its batch `b`, as the API shows them. */
+/**
+ * A request `r` and its batch `b`, as the API shows them. People's own text comes last,
+ * because Node decodes a row quickly only up to its first character outside ASCII.
+ */
 export const REQUEST_FIELDS = sql`
   r.id::text, r.dispatch_id AS "dispatchId", r.customer_id::text AS "customerId",
-  r.batch_id::text AS "batchId", b.product_id::text AS "productId", b.product_name AS "productName",
-  b.sku, b.company, b.lot_number AS "lotNumber", r.quantity,
-  r.requested_dispatch_date AS "requestedDispatchDate", r.delivery_address AS "deliveryAddress",
-  r.buyer_name AS "buyerName", r.reference_no AS "referenceNo", r.instructions, r.status,
-  r.group_id AS "groupId", r.group_size AS "groupSize",
-  (SELECT email FROM users WHERE id = r.user_id) AS "raisedBy",
+  r.batch_id::text AS "batchId", b.product_id::text AS "productId", r.group_id AS "groupId",
+  r.group_size AS "groupSize", r.status, r.cancelled_by AS "cancelledBy", r.quantity,
+  r.dispatched_quantity AS "dispatchedQuantity", r.requested_dispatch_date AS "requestedDispatchDate",
   ${instant("r.created_at")} AS "createdAt", ${instant("r.approved_at")} AS "approvedAt",
-  ${instant("r.dispatched_at")} AS "dispatchedAt", r.dispatched_quantity AS "dispatchedQuantity",
-  r.destination, r.transport, r.reason, r.cancelled_by AS "cancelledBy",
-  ${instant("r.updated_at")} AS "updatedAt"`;
+  ${instant("r.dispatched_at")} AS "dispatchedAt", ${instant("r.updated_at")} AS "updatedAt",
+  (SELECT email FROM users WHERE id = r.user_id) AS "raisedBy", b.sku, b.lot_number AS "lotNumber",
+  r.reference_no AS "referenceNo", r.transport, r.reason, r.instructions, r.destination,
+  r.delivery_address AS "deliveryAddress", b.company, r.buyer_name AS "buyerName",
+  b.product_name AS "productName"`;
 
 /** The LIMIT keeps this one index look-up for each request, whatever the planner guesses. */
 export const ITS_BATCH = sql`LATERAL (SELECT * FROM batches WHERE id = r.batch_id LIMIT 1) b`;

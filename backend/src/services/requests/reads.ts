@@ -28,7 +28,6 @@ export function requestListing(
       filter.batchId && sql`batch_id = ${rowId(filter.batchId)}`,
       filter.groupId && sql`group_id = ${filter.groupId}`,
       isDispatchId && sql`dispatch_id = ${search.toUpperCase()}`,
-      from && sql`requested_dispatch_date >= ${from}`,
       to && sql`requested_dispatch_date <= ${to}`,
       // No request is for a day that was over everywhere when it was made, so newer rows need no reading.
       to && sql`created_at < ${`${addDays(to, 2)}T00:00:00Z`}`,
@@ -36,7 +35,7 @@ export function requestListing(
     ),
     order: "created_at DESC, id DESC",
     search: isDispatchId ? undefined : search,
-    planAfresh: Boolean(from),
+    sieve: from ? sql`requested_dispatch_date >= ${from}` : undefined,
     present: (rows) => sql`
       SELECT ${REQUEST_FIELDS} FROM (${rows}) r, ${ITS_BATCH}
       ORDER BY r.created_at DESC, r.id DESC`,

@@ -40,12 +40,19 @@ async function openReport(
   { asOf, rows, source, leftOut }: IncomingReport
 ): Promise<Stored<StockReportRow>> {
   const now = clock();
+  const statedAsOf = placeMoment(asOf, timeZone).at;
   const content = createHash("sha256");
-  content.update(JSON.stringify([placeMoment(asOf, timeZone).at, leftOut === "empty"]));
+  content.update(JSON.stringify([statedAsOf, leftOut === "empty"]));
   for (const chunk of inChunks(rows)) content.update(JSON.stringify(chunk));
 
   const where = { customerId, digest: content.digest("base64url"), withdrawnAt: null };
-  const report = { ...where, asOf: placeReport(asOf, timeZone, now), source, createdAt: now };
+  const report = {
+    ...where,
+    asOf: placeReport(asOf, timeZone, now),
+    statedAsOf,
+    source,
+    createdAt: now,
+  };
   const earlier = await db.StockReport.findOne({ where, transaction });
   return earlier ?? db.StockReport.create(report, { transaction });
 }
