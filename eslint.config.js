@@ -52,6 +52,11 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ["frontend/*.js", "dev/*/*.js"],
+    languageOptions: { globals: { __dirname: "readonly" } },
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
   layer("contract/**", "/(backend|frontend)"),
   layer("frontend/**", "/backend", "contract/warehouse"),
   layer("backend/**", "/frontend"),

@@ -26,7 +26,16 @@ async function compress(path: string): Promise<void> {
 }
 
 if (process.argv[2] === "phones") {
-  expoExport("--platform", "ios", "--platform", "android", "--output-dir", "dist-native");
+  // As in a release, debug information goes to source maps and not into the bytecode.
+  expoExport(
+    "--platform",
+    "ios",
+    "--platform",
+    "android",
+    "--source-maps",
+    "--output-dir",
+    "dist-native"
+  );
 } else {
   expoExport("--platform", "web");
   const files = await readdir("dist", { recursive: true });

@@ -13,7 +13,11 @@ const projectFor = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/{src,test}/**/*.test.{ts,tsx}"],
   setupFiles: ["<rootDir>/test/device.ts"],
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "\\.css$": "<rootDir>/test/device.ts" },
+  // Nothing is drawn under Jest, so any asset will do for a font or a style sheet.
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/src/$1",
+    "\\.(css|ttf)$": "<rootDir>/assets/mark.png",
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSPILED.join("|")}))`,
     "/node_modules/@react-native/babel-preset/",

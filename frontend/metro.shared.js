@@ -1,7 +1,9 @@
 const { getDefaultConfig } = require("expo/metro-config");
+const cutFonts = require("./cutFonts");
 
-/** Expo's defaults, plus the font format that browsers get. */
-module.exports = function metroConfigFor(projectRoot) {
+/** Expo's defaults, with the fonts made ready. */
+module.exports = async function metroConfigFor(projectRoot) {
+  await cutFonts();
   const config = getDefaultConfig(projectRoot);
   config.resolver.assetExts.push("woff2");
   return config;

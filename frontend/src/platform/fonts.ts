@@ -44,9 +44,9 @@ export const prepareFonts: () => Promise<void> = Platform.select({
   default: () =>
     loadAsync({
       Ionicons: ionicons,
-      [FONT_FAMILIES.regular]: require("@expo-google-fonts/inter/400Regular").Inter_400Regular,
-      [FONT_FAMILIES.medium]: require("@expo-google-fonts/inter/500Medium").Inter_500Medium,
-      [FONT_FAMILIES.semibold]: require("@expo-google-fonts/inter/600SemiBold").Inter_600SemiBold,
-      [FONT_FAMILIES.bold]: require("@expo-google-fonts/inter/700Bold").Inter_700Bold,
+      [FONT_FAMILIES.regular]: require("../../assets/fonts/Inter_400Regular.ttf"),
+      [FONT_FAMILIES.medium]: require("../../assets/fonts/Inter_500Medium.ttf"),
+      [FONT_FAMILIES.semibold]: require("../../assets/fonts/Inter_600SemiBold.ttf"),
+      [FONT_FAMILIES.bold]: require("../../assets/fonts/Inter_700Bold.ttf"),
     }),
 });
