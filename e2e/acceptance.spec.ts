@@ -3,7 +3,6 @@ import {
   dialog,
   enterPassword,
   field,
-  heading,
   openSignedIn,
   radio,
   signIn,

@@ -131,7 +131,7 @@ test("a start with the API down shows the last lists and details, twice over", a
   await untilSaved(page, "18 Mill Road");
   await page.route("**/api/**", (route) => route.fulfill({ status: 502 }));
 
-  for (const _start of [1, 2]) {
+  for (let starts = 0; starts < 2; starts++) {
     const savedBefore = await page.evaluate(() => localStorage.getItem("lotbay.cache"));
     await page.goto("/requests");
     await expect(words(page, /Offline\. Last updated \d\d:\d\d/)).toBeVisible();
@@ -237,3 +237,54 @@ for (const [timezoneId, locale, day, count] of [
     });
   });
 }
+
+test("after a lost reply, even an untouched form warns before it is left", async ({
+  page,
+  user,
+}) => {
+  const { id } = await user.request(await user.addBatch(), 10);
+  await openSignedIn(page, user, `/requests/new?again=${id}`);
+  await loseNextReply(page);
+  await button(page, "Request 10 cartons").click();
+  await expect(words(page, "cannot make a second request")).toBeVisible();
+  await button(page, "Close").click();
+  await expect(dialog(page)).toContainText("The warehouse may already have this request");
+});
+
+test("scrolling during a refresh does not leave old counts on show", async ({
+  page,
+  stage,
+  user,
+}) => {
+  const report = (totalCartons) =>
+    stage.reportStock(
+      user.code,
+      Array.from({ length: 40 }, (_, lot) => ({ productName: `Rice ${lot}`, totalCartons }))
+    );
+  await report(111);
+  await openSignedIn(page, user, "/inventory");
+  await untilSaved(page, "Rice 39");
+  await report(777);
+  const held = new Promise((resolve) => page.route("**/api/batches?*", resolve, { times: 1 }));
+  await page.reload();
+  await button(page, /111 Available/)
+    .first()
+    .hover();
+  await page.mouse.wheel(0, 9_000);
+  await expect(button(page, "Load more")).toBeInViewport();
+  await (await held).continue();
+  await expect(button(page, /111 Available/)).toHaveCount(0);
+  await expect(button(page, /^Rice 9 .* 777 Available/)).toBeVisible();
+});
+
+test("the form says how old Remaining is when it could not be refreshed", async ({
+  page,
+  user,
+}) => {
+  await user.addBatch();
+  await page.route("**/api/batches/*", (route) => route.fulfill({ status: 500 }));
+  await openSignedIn(page, user, "/inventory");
+  await button(page, /Lot /).click();
+  await button(page, "Request shipment").click();
+  await expect(words(page, /Remaining: 100 cartons\sLast updated \d\d:\d\d/)).toBeVisible();
+});

@@ -158,3 +158,16 @@ test("when stock changed, the short line says what remains and the form stays", 
   await button(page, "Request 40 cartons").tap();
   await expect.poll(() => pending(user)).toMatchObject([{ productName: "Peas", quantity: 40 }]);
 });
+
+test("a proposal passes over lots that the form already has", async ({ page, user }) => {
+  const oldest = await user.addBatch({ inwardDate: "2026-01-01" });
+  const { lotNumber } = await user.addBatch();
+  await openSignedIn(page, user, `/requests/new?product=${oldest.productId}`);
+  await field(page, "Cartons of this product").fill("100");
+  await button(page, "Use 1 batch").tap();
+  await button(page, "Add another batch").tap();
+  await dialog(page).getByRole("tab", { name: "By product" }).tap();
+  await button(dialog(page), /200 available/).tap();
+  await field(page, "Cartons of this product").fill("50");
+  await expect(dialog(page)).toContainText(`50 cartonsLot ${lotNumber}`);
+});

@@ -13,14 +13,17 @@ const lot = (inwardDate, expiryDate = null) => ({ inwardDate, expiryDate, availa
 
 test("a lot may leave on its expiry date, but not the day after", () => {
   const lots = [lot("2026-01-01", "2026-07-15")];
-  expect(proposeLines(lots, 4, "2026-07-15", 50).missingCartons).toBe(0);
-  expect(proposeLines(lots, 4, "2026-07-16", 50)).toEqual({ lines: [], missingCartons: 4 });
+  expect(proposeLines(lots, { quantity: 4, dispatchDate: "2026-07-15" }).missingCartons).toBe(0);
+  expect(proposeLines(lots, { quantity: 4, dispatchDate: "2026-07-16" })).toEqual({
+    lines: [],
+    missingCartons: 4,
+  });
 });
 
 test("a proposal stops at the most lines that a form takes, and says what is missing", () => {
-  const lots = [lot("2026-03-01"), lot("2026-01-01"), lot("2026-02-01")];
-  expect(proposeLines(lots, 25, "2026-07-15", 2)).toEqual({
-    lines: [lots[1], lots[2]].map((batch) => ({ batch, quantity: 10 })),
+  const lots = [lot("2026-03-01"), ...Array(50).fill(lot("2026-01-01"))];
+  expect(proposeLines(lots, { quantity: 505, dispatchDate: "2026-07-15" })).toEqual({
+    lines: lots.slice(1).map((batch) => ({ batch, quantity: 10 })),
     missingCartons: 5,
   });
 });

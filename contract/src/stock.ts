@@ -1,4 +1,5 @@
 import type { Day } from "./dates";
+import { LIMITS } from "./limits";
 import { Refusal, type ShortLine } from "./problems";
 
 export interface RequestLine {
@@ -40,6 +41,7 @@ export function shortStockRefusal(shortLines: ShortLine[]): Refusal {
 }
 
 interface Pickable {
+  id: string;
   inwardDate: Day;
   expiryDate: Day | null;
   availableCartons: number;
@@ -55,18 +57,18 @@ export function hasExpired(batch: Pick<Pickable, "expiryDate">, day: Day): boole
  */
 export function proposeLines<Lot extends Pickable>(
   batches: readonly Lot[],
-  quantity: number,
-  dispatchDate: Day,
-  mostLines: number
+  { quantity, dispatchDate, except = "" }: { quantity: number; dispatchDate: Day; except?: string }
 ): { lines: { batch: Lot; quantity: number }[]; missingCartons: number } {
   const rank = (batch: Lot): string => `${batch.expiryDate ?? "9999-99-99"}${batch.inwardDate}`;
+  const passedOver = except.split(",");
   const usable = batches
     .filter((batch) => batch.availableCartons > 0 && !hasExpired(batch, dispatchDate))
+    .filter((batch) => !passedOver.includes(batch.id))
     .sort((one, other) => rank(one).localeCompare(rank(other)));
 
   const lines = [];
   let missingCartons = quantity;
-  for (const batch of usable.slice(0, mostLines)) {
+  for (const batch of usable.slice(0, LIMITS.groupLines)) {
     if (missingCartons === 0) break;
     const taken = Math.min(missingCartons, batch.availableCartons);
     lines.push({ batch, quantity: taken });

@@ -145,7 +145,7 @@ await onBothStages((stage) => {
     const user = await addCustomer(stage);
     const day = (days) => addDays(stage.now().toISOString().slice(0, 10), days);
     const { productId } = await user.addBatch({ lotNumber: "NEW", inwardDate: day(-1) });
-    await user.addBatch({ lotNumber: "OLD", inwardDate: day(-90) });
+    const old = await user.addBatch({ lotNumber: "OLD", inwardDate: day(-90) });
     await user.addBatch({ lotNumber: "SOON", inwardDate: day(-2), expiryDate: day(10) });
     await user.addBatch({ lotNumber: "EXPIRED", inwardDate: day(-200), expiryDate: day(-2) });
     const propose = async (query) => {
@@ -156,6 +156,11 @@ await onBothStages((stage) => {
       ];
     };
 
+    expect(await propose({ quantity: 150, except: `${old.id},none` })).toEqual([
+      "100 SOON",
+      "50 NEW",
+      0,
+    ]);
     expect(await propose({ quantity: 250 })).toEqual(["100 SOON", "100 OLD", "50 NEW", 0]);
     expect(await propose({ quantity: 250, dispatchDate: day(11) })).toEqual([
       "100 OLD",

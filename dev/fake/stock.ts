@@ -1,11 +1,4 @@
-import {
-  cartonsOnHand,
-  dayIn,
-  found,
-  LIMITS,
-  proposeLines,
-  REQUEST_STATUSES,
-} from "@lotbay/contract";
+import { cartonsOnHand, dayIn, found, proposeLines, REQUEST_STATUSES } from "@lotbay/contract";
 import type { Batch, BatchFilter, Dashboard } from "@lotbay/contract";
 import { SAMPLE_WAREHOUSE } from "../sample/people";
 import { batchesOf, byProduct, isWithin, ledgerOf, matches, onePage, sumOf } from "./world";
@@ -88,8 +81,8 @@ export function stockHandlers(world: World): FakeHandlers<StockRoute> {
     proposeLines({ me, params, query }) {
       const batches = batchesOf(me).filter(({ productId }) => productId === params.id);
       found(batches[0]);
-      const day = query.dispatchDate ?? dayIn(SAMPLE_WAREHOUSE.timeZone, world.now());
-      return proposeLines(batches.reverse(), query.quantity, day, LIMITS.groupLines);
+      const dispatchDate = query.dispatchDate ?? dayIn(SAMPLE_WAREHOUSE.timeZone, world.now());
+      return proposeLines(batches.reverse(), { ...query, dispatchDate });
     },
   };
 }

@@ -96,8 +96,23 @@ describe("requests", () => {
     await type("Buyer", "Station Café");
     await press("Close");
     await shown("Discard this request?");
+    const sheet = screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible);
     await press("Discard");
+    act(() => sheet.props.onDismiss?.());
     await shown("Available cartons");
+  });
+
+  test("asking for a product opens its quantity once the screen has slid in", async () => {
+    await signedInPhone();
+    await press(/Products/);
+    await press(/Basmati/);
+    await press("Request this product");
+    expect(screen.queryByLabelText("Cartons of this product")).toBeNull();
+    fireEvent(screen.getByRole("heading", { name: "New request" }), "appear");
+    await type("Cartons of this product", "20");
+    await wait(0.5);
+    await press("Use 1 batch");
+    expect(screen.getByRole("button", { name: "Request 20 cartons" })).toBeEnabled();
   });
 
   test("the back button closes the cancel sheet, and cancelling shows the note", async () => {

@@ -65,7 +65,7 @@ export function ChipRow({ label, children }: PropsWithChildren<{ label: string }
 }
 
 const useStyles = paletteStyles((palette) => ({
-  row: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, columnGap: 6 },
+  row: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, columnGap: 5 },
   target: {
     minHeight: measure.touch,
     minWidth: measure.touch,
@@ -81,10 +81,12 @@ const useStyles = paletteStyles((palette) => ({
   label: {
     ...typeStyle(14, "medium"),
     color: palette.text,
+    flexGrow: 1,
     flexShrink: 1,
+    textAlign: "center",
     marginVertical: space.sm,
-    marginLeft: 14,
-    marginRight: 14,
+    marginLeft: 11,
+    marginRight: 11,
   },
   afterIcon: { marginLeft: 6 },
   selectedLabel: { color: palette.onPrimary },

@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: space.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: "52%" },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: "55%" },
   row: {
     minHeight: measure.touch,
     paddingVertical: 10,

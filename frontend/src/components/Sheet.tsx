@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import {
   KeyboardAvoidingView,
+  Platform,
   Pressable,
   ScrollView,
   useWindowDimensions,
@@ -23,13 +24,15 @@ interface SheetProps extends SheetState, PropsWithChildren {
   title: string;
   /** Takes all the height it may, as a list needs. */
   tall?: boolean;
+  /** Called once it is wholly off the screen. */
+  onGone?(): void;
 }
 
 /**
  * A sheet from the bottom on a phone, and a dialog on a larger screen. Android's back button and
  * Escape close it. This is the only user of react-native-modal, so it can be replaced in one place.
  */
-export function Sheet({ isOpen, onClose, title, tall, children }: SheetProps): ReactNode {
+export function Sheet({ isOpen, onClose, onGone, title, tall, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
@@ -44,6 +47,8 @@ export function Sheet({ isOpen, onClose, title, tall, children }: SheetProps): R
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
       }
       onBackButtonPress={onClose}
+      {...(onGone &&
+        Platform.select({ ios: { onDismiss: onGone }, default: { onModalHide: onGone } }))}
       animationIn={isDialog ? "fadeIn" : "slideInUp"}
       animationOut={isDialog ? "fadeOut" : "slideOutDown"}
       animationInTiming={duration}

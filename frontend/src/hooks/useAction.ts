@@ -2,6 +2,7 @@ import { useRef, useState } from "react";
 import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
 import { feel } from "@/platform/feel";
 import { problemOf, sentenceFor } from "@/services/callFailure";
+import { useIsReachable } from "@/store/connection";
 
 export interface Action<Args extends unknown[] = []> {
   run(...args: Args): Promise<void>;
@@ -51,5 +52,7 @@ export function useFormAction<Values extends FieldValues, Parsed>(
         form.setError(field as Path<Values>, { message }, { shouldFocus: true });
     }
   }
-  return useAction(() => form.handleSubmit(sendOrMark, () => feel("error"))());
+  // The keyboard's action key also submits, and must be as disabled offline as the button is.
+  const isReachable = useIsReachable();
+  return useAction(async () => isReachable && form.handleSubmit(sendOrMark, () => feel("error"))());
 }

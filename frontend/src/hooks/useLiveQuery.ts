@@ -25,6 +25,9 @@ export interface LiveList<Item, Extra = unknown> extends Live<Page<Item> & Extra
   loadMore(): void;
 }
 
+/** A query's own time is that of its latest page, which would make the earlier ones look newer than they are. */
+type TimedPage<Item> = Page<Item> & { loadedAt: number };
+
 const UNSAVED_LIFE_MS = 300_000;
 /** The first page is small, so that it shows soon. Later ones are large, so that a long list refreshes in few calls. */
 const LATER_PAGE_SIZE = 100;
@@ -52,29 +55,40 @@ export function useLiveList<Filter extends object, Item, Extra>(
 ): LiveList<Item, Extra> {
   const { search = "", ...filter } = query;
   const queryKey: SubjectKey = [subject, filter, search];
+  const client = useQueryClient();
   const result = useInfiniteQuery({
     ...useLiveness(queryKey),
     queryKey,
     enabled,
     initialPageParam: "",
-    queryFn: ({ pageParam: cursor }) =>
-      list({ ...query, ...(cursor && { cursor, limit: LATER_PAGE_SIZE }) }),
+    queryFn: async ({ pageParam: cursor }): Promise<TimedPage<Item> & Extra> => ({
+      ...(await list({ ...query, ...(cursor && { cursor, limit: LATER_PAGE_SIZE }) })),
+      loadedAt: Date.now(),
+    }),
     getNextPageParam: (page) => page.nextCursor,
     // While someone types, the rows stay and do not flicker. Under another filter they would mislead.
     placeholderData: (earlier, earlierQuery) =>
       enabled && hashKey([earlierQuery?.queryKey[1]]) === hashKey([filter]) ? earlier : undefined,
   });
-  const { data, error, dataUpdatedAt, refetch, hasNextPage, isFetchingNextPage } = result;
+  const { data, error, refetch, hasNextPage, isFetchingNextPage } = result;
+
+  // Left to itself, loading more would cancel a refresh, and old counts would stay on show.
+  async function loadMore(): Promise<void> {
+    const joining = { cancelRefetch: false };
+    if (client.isFetching({ queryKey, exact: true })) await refetch(joining);
+    await result.fetchNextPage(joining);
+  }
+
   return {
     data: data?.pages[0],
     error,
-    dataUpdatedAt,
+    dataUpdatedAt: data?.pages[0]?.loadedAt ?? 0,
     refetch,
     identity: hashKey(queryKey),
     items: useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]),
     hasMore: hasNextPage,
     isLoadingMore: isFetchingNextPage,
-    loadMore: () => void (hasNextPage && !isFetchingNextPage && result.fetchNextPage()),
+    loadMore: () => void (hasNextPage && !isFetchingNextPage && loadMore()),
   };
 }
 
@@ -85,10 +99,9 @@ function newestListed<Item extends { id: string }>(
 ): Pick<Live<Item>, "data" | "dataUpdatedAt"> | undefined {
   return lists
     .flatMap((subject) => client.getQueryCache().findAll({ queryKey: [subject] }))
-    .flatMap(({ state: { data, dataUpdatedAt } }) =>
-      ((data as InfiniteData<Page<Item>> | undefined)?.pages ?? [])
-        .flatMap((page) => page.items.filter((item) => item.id === id))
-        .map((item) => ({ data: item, dataUpdatedAt }))
+    .flatMap(({ state }) => (state.data as InfiniteData<TimedPage<Item>> | undefined)?.pages ?? [])
+    .flatMap(({ items, loadedAt }) =>
+      items.filter((item) => item.id === id).map((data) => ({ data, dataUpdatedAt: loadedAt }))
     )
     .sort((one, other) => other.dataUpdatedAt - one.dataUpdatedAt)[0];
 }

@@ -65,7 +65,7 @@ export function serializeWithinLimit(client: PersistedClient): string {
         rankOf(one.queryKey) - rankOf(other.queryKey) ||
         other.state.dataUpdatedAt - one.state.dataUpdatedAt
     )
-    .filter((query) => (room -= JSON.stringify(query).length) >= 0);
+    .filter((query) => room > 0 && (room -= JSON.stringify(query).length) >= 0);
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 

@@ -1,4 +1,4 @@
-import { dayIn, found, LIMITS, proposeLines } from "@lotbay/contract";
+import { dayIn, found, proposeLines } from "@lotbay/contract";
 import type { Batch, BatchFilter, Page, Paging, Proposal, ProposalQuery } from "@lotbay/contract";
 import sql, { raw, type Sql } from "sql-template-tag";
 import { z } from "zod";
@@ -77,7 +77,7 @@ export async function proposeForProduct(
   parts: Parts,
   { customerId }: UserCaller,
   productId: string,
-  { quantity, dispatchDate }: ProposalQuery
+  query: ProposalQuery
 ): Promise<Proposal> {
   const { db } = parts;
   const where = { id: rowId(productId), customerId };
@@ -85,8 +85,8 @@ export async function proposeForProduct(
   const batches = await db.prepared<Batch>(sql`
     SELECT ${BATCH_FIELDS} FROM batches b
     WHERE b.product_id = ${product.id} AND b.in_stock ORDER BY b.id`);
-  const day =
-    dispatchDate ??
+  const dispatchDate =
+    query.dispatchDate ??
     dayIn((await customerAndWarehouse(parts, customerId)).warehouse.timeZone, parts.clock());
-  return proposeLines(batches, quantity, day, LIMITS.groupLines);
+  return proposeLines(batches, { ...query, dispatchDate });
 }

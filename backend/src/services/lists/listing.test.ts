@@ -5,9 +5,9 @@ import { openTestStage } from "../../../../dev/testing/testStage";
 const stage = await openTestStage();
 afterAll(stage.close);
 
-test("a search finds matches on both sides of the first 2,000 batches, in order", async () => {
+test("a search finds matches among the first batches and far behind them, in order", async () => {
   const desk = await openDesk(stage);
-  const matches = [2_099, 2_098, 101, 100, 99, 1, 0];
+  const matches = [2_099, 2_098, 1_101, 1_100, 1_099, 1, 0];
   const rows = Array.from({ length: 2_100 }, (_, index) => ({
     productName: matches.includes(index) ? "Sour crème 1%" : `Rice ${index}`,
     lotNumber: String(index),

@@ -145,7 +145,7 @@ export function isSameDispatch(
 
   const stated = placeMoment(moment, timeZone);
   if (stated.day) return stated.day === dayIn(timeZone, dispatchedAt);
-  const wasTakenAsNow = stated.at > request.updatedAt;
-  const earliest = stated.at.getTime() - (wasTakenAsNow ? CLOCK_DRIFT_MS : 1_000);
+  // It was stored up to this much earlier, if the warehouse's clock was ahead.
+  const earliest = stated.at.getTime() - CLOCK_DRIFT_MS;
   return dispatchedAt.getTime() >= earliest && dispatchedAt <= stated.latest;
 }

@@ -3,7 +3,7 @@ import { pipeline } from "node:stream/promises";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import PDFDocument from "pdfkit";
 import type { ExportDocument, ExportRow, ExportTable } from "./document";
-import { printable, registerFonts } from "./pdfFonts";
+import { breakIntoLines, printable, registerFonts } from "./pdfFonts";
 
 const INK = {
   text: "#111827",
@@ -60,31 +60,24 @@ async function drawTable(pdf: PDFKit.PDFDocument, table: ExportTable): Promise<v
 
   /** Returns false, having drawn nothing, when the page has no room for the row. */
   function drawRow(values: string[], isEmphasised: boolean): boolean {
-    pdf.font(isEmphasised ? "bold" : "regular").fontSize(CELL.fontSize);
-    // Spelt out, because `{ ...box, text }` leaves garbage that V8 is slow to collect.
-    const cells = boxes.map(({ left, width, isNumber }, index) => {
-      const text = values[index] ?? "";
-      const spare = width - pdf.widthOfString(text);
-      return { left, width, isNumber, text, spare, wraps: spare < 0 && !isNumber };
-    });
-    const heights = cells.map(({ text, width, wraps }) =>
-      wraps ? pdf.heightOfString(text, { width }) : 0
+    const weight = isEmphasised ? "bold" : "regular";
+    const lineHeight = pdf.font(weight).fontSize(CELL.fontSize).currentLineHeight();
+    const cells = boxes.map(({ width, isNumber }, index) =>
+      breakIntoLines(values[index] ?? "", weight, CELL.fontSize, isNumber ? Infinity : width)
     );
-    const height = Math.max(pdf.currentLineHeight(), ...heights) + 2 * CELL.padding;
+    const height = Math.max(...cells.map((lines) => lines.length)) * lineHeight + 2 * CELL.padding;
     const top = pdf.y;
     if (top + height > pdf.page.maxY()) return false;
 
     if (isEmphasised) pdf.rect(MARGIN, top, tableWidth, height).fill(INK.well);
     else pdf.rect(MARGIN, top + height - 0.5, tableWidth, 0.5).fill(INK.rule);
     pdf.fillColor(INK.text);
-    for (const { text, left, width, spare, wraps, isNumber } of cells) {
-      pdf.text(
-        text,
-        isNumber ? left + spare : left,
-        top + CELL.padding,
-        wraps ? { width } : { lineBreak: false }
-      );
-    }
+    boxes.forEach(({ left, width, isNumber }, column) =>
+      cells[column]?.forEach((line, index) => {
+        const x = isNumber ? left + width - line.width : left;
+        pdf.text(line.text, x, top + CELL.padding + index * lineHeight, { lineBreak: false });
+      })
+    );
     pdf.y = top + height;
     return true;
   }

@@ -35,21 +35,29 @@ function setByCharacter(font: Font): Font {
   return Object.create(font, { layout: { value: layout } });
 }
 
+type Position = Record<"xAdvance" | "yAdvance" | "xOffset" | "yOffset", number>;
+
 /** What PDFKit needs of a run of glyphs. It rescales the positions, and the width must follow. */
 class PlainRun {
-  readonly positions: { xAdvance: number; yAdvance: number; xOffset: number; yOffset: number }[];
+  #positions?: Position[];
 
-  constructor(readonly glyphs: Glyph[]) {
-    this.positions = glyphs.map(({ advanceWidth }) => ({
+  constructor(readonly glyphs: Glyph[]) {}
+
+  /** Made only for a run that is drawn: most are only measured. */
+  get positions(): Position[] {
+    return (this.#positions ??= this.glyphs.map(({ advanceWidth }) => ({
       xAdvance: advanceWidth,
       yAdvance: 0,
       xOffset: 0,
       yOffset: 0,
-    }));
+    })));
   }
 
   get advanceWidth(): number {
-    return this.positions.reduce((width, { xAdvance }) => width + xAdvance, 0);
+    return this.glyphs.reduce(
+      (width, glyph, index) => width + (this.#positions?.[index]?.xAdvance ?? glyph.advanceWidth),
+      0
+    );
   }
 }
 
@@ -63,6 +71,34 @@ export function registerFonts(pdf: PDFKit.PDFDocument): void {
   // PDFKit takes an opened font, which its published types do not yet say.
   for (const [name, font] of Object.entries(FONTS))
     pdf.registerFont(name, font as unknown as PDFKit.Mixins.PDFFontSource);
+}
+
+/**
+ * Breaks text at spaces and hyphens, or anywhere in a word that is too long. PDFKit's own wrapping
+ * lays every word out several times, which doubles a long statement's time and memory.
+ */
+export function breakIntoLines(
+  text: string,
+  weight: keyof typeof FONTS,
+  size: number,
+  room: number
+): { text: string; width: number }[] {
+  const font = FONTS[weight];
+  const widthOf = (piece: string): number =>
+    (font.layout(piece).advanceWidth * size) / font.unitsPerEm;
+  let line = { text: "", width: 0 };
+  const lines = [line];
+
+  function add(piece: string): void {
+    const width = widthOf(piece);
+    const characters = width > room ? [...piece] : [];
+    if (characters.length > 1) return characters.forEach(add);
+    if (line.text && line.width + width > room) lines.push((line = { text: "", width: 0 }));
+    line.text += piece;
+    line.width += width;
+  }
+  text.split(/(?<=[ -])/).forEach(add);
+  return lines;
 }
 
 /** A statement with blanks in place of names would mislead, so text that the font lacks stops it. */

@@ -1,7 +1,7 @@
 import { CODE_RULES } from "@lotbay/contract";
 import { useState, type ReactNode } from "react";
 import { useController, type Control } from "react-hook-form";
-import { StyleSheet, TextInput, View } from "react-native";
+import { Platform, StyleSheet, TextInput, View } from "react-native";
 import { Column, Row } from "@/components/Box";
 import { FieldMessage } from "@/components/Field";
 import { useBoxStyles } from "@/components/TextBox";
@@ -61,9 +61,9 @@ export function CodeBoxes({
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           inputMode="numeric"
-          autoComplete="one-time-code"
+          autoComplete={Platform.OS === "android" ? "email-otp" : "one-time-code"}
           autoFocus
-          caretHidden
+          cursorColor="transparent"
           style={styles.input}
         />
       </View>

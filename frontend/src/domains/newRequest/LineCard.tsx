@@ -12,7 +12,8 @@ import { Words } from "@/components/Words";
 import { expiryWords } from "@/domains/inventory/stockEntries";
 import { useBatch } from "@/domains/inventory/useBatch";
 import { sentenceFor } from "@/services/callFailure";
-import { dotted, showCartons, showDay, showLot } from "@/services/wording";
+import { dotted, showCartons, showDay, showLot, showRecentMoment } from "@/services/wording";
+import { useIsReachable } from "@/store/connection";
 import { space } from "@/theme/scales";
 import { CartonStepper } from "./CartonStepper";
 import { cartonsIn, type DraftForm, type DraftLine } from "./draft";
@@ -29,12 +30,24 @@ interface OtherLotsProps {
   batch: Batch;
   cartons: number;
   dispatchDate: Day;
+  /** The form's other lines, as they stand. */
+  otherLines: DraftLine[];
   onReplace(lines: DraftLine[]): void;
 }
 
 /** For a batch that is empty: the same product, from the lots that should go first. */
-function OtherLots({ batch, cartons, dispatchDate, onReplace }: OtherLotsProps): ReactNode {
-  const proposal = useProposal(batch.productId, { quantity: cartons || 1, dispatchDate }).data;
+function OtherLots({
+  batch,
+  cartons,
+  dispatchDate,
+  otherLines,
+  onReplace,
+}: OtherLotsProps): ReactNode {
+  const proposal = useProposal(
+    batch.productId,
+    { quantity: cartons || 1, dispatchDate },
+    otherLines
+  ).data;
   if (!proposal) return null;
   const { lines, missingCartons } = proposal;
   const [first, second] = lines;
@@ -71,7 +84,7 @@ function OtherLots({ batch, cartons, dispatchDate, onReplace }: OtherLotsProps):
   );
 }
 
-interface LineCardProps extends Pick<OtherLotsProps, "dispatchDate" | "onReplace"> {
+interface LineCardProps extends Pick<OtherLotsProps, "dispatchDate" | "otherLines" | "onReplace"> {
   control: DraftForm["control"];
   index: number;
   batchId: string;
@@ -89,13 +102,15 @@ export function LineCard(props: LineCardProps): ReactNode {
     index,
     batchId,
     dispatchDate,
+    otherLines,
     shortMessage,
     onAvailable,
     onChangeBatch,
     onReplace,
     onRemove,
   } = props;
-  const { data: batch, error } = useBatch(batchId);
+  const { data: batch, error, dataUpdatedAt } = useBatch(batchId);
+  const isOutOfDate = !useIsReachable() || error !== null;
   const {
     field: { ref, value: quantity, onChange },
     fieldState,
@@ -104,6 +119,11 @@ export function LineCard(props: LineCardProps): ReactNode {
   const which = onRemove ? `, line ${index + 1}` : "";
 
   const available = batch?.availableCartons;
+  const most =
+    available &&
+    otherLines
+      .filter((line) => line.batchId === batchId)
+      .reduce((left, line) => Math.max(0, left - cartonsIn(line.quantity)), available);
   useEffect(() => {
     if (available !== undefined) onAvailable(batchId, available);
   }, [available, batchId, onAvailable]);
@@ -138,7 +158,7 @@ export function LineCard(props: LineCardProps): ReactNode {
         ref={ref}
         label={`Cartons${which}`}
         quantity={quantity}
-        most={available}
+        most={most}
         invalid={Boolean(message)}
         onChange={onChange}
       />
@@ -155,19 +175,26 @@ export function LineCard(props: LineCardProps): ReactNode {
           batch={batch}
           cartons={cartonsIn(quantity)}
           dispatchDate={dispatchDate}
+          otherLines={otherLines}
           onReplace={onReplace}
         />
       )}
       <Row spread wrap gap="xs" style={styles.remaining}>
         <Words weight="medium">
           {available === undefined ? "" : `Remaining: ${showCartons(available)}`}
+          {batch && isOutOfDate && (
+            <Words
+              size={12}
+              ink="warning"
+            >{`\nLast updated ${showRecentMoment(dataUpdatedAt)}`}</Words>
+          )}
         </Words>
         <ActionButton
           look="link"
           label="Use all"
           fullName={`Use all${which}`}
-          disabled={!available}
-          onPress={() => onChange(String(available))}
+          disabled={!most}
+          onPress={() => onChange(String(most))}
         />
       </Row>
     </Panel>

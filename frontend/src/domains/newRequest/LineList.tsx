@@ -23,7 +23,7 @@ interface LineListProps {
 
 /** What is to be shipped: a card for each batch, and the ways to choose them. */
 export function LineList({
-  form: { control, getValues },
+  form: { control },
   startProductId,
   shortLines,
   onAvailable,
@@ -32,6 +32,8 @@ export function LineList({
   const { errors } = useFormState({ control, name: "lines" });
   const dispatchDate = useWatch({ control, name: "requestedDispatchDate" });
   const [picker, openPicker] = useSheet(Boolean(startProductId));
+  const lines = useWatch({ control, name: "lines" });
+  const linesBut = (index: number): DraftLine[] => lines.filter((_, other) => other !== index);
   const [step, setStep] = useState<PickerStep>({
     byProduct: true,
     product: startProductId ? { id: startProductId } : undefined,
@@ -46,7 +48,6 @@ export function LineList({
 
   /** Puts lines in place of the one at `index`, or after the last. A changed batch keeps the typed quantity. */
   function place(index: number, picked: DraftLine[]): void {
-    const lines = getValues("lines");
     const filled = picked.map((line) => ({
       ...line,
       quantity: line.quantity || (lines[index]?.quantity ?? ""),
@@ -83,10 +84,11 @@ export function LineList({
           index={index}
           batchId={batchId}
           dispatchDate={dispatchDate}
+          otherLines={linesBut(index)}
           shortMessage={shortLines.find((line) => line.index === index)?.message}
           onAvailable={onAvailable}
           onChangeBatch={() => pickFor(index)}
-          onReplace={(lines) => place(index, lines)}
+          onReplace={(picked) => place(index, picked)}
           onRemove={fields.length > 1 ? () => remove(index) : undefined}
         />
       ))}
@@ -105,8 +107,9 @@ export function LineList({
         {...picker}
         step={step}
         onStep={setStep}
+        otherLines={linesBut(position)}
         dispatchDate={dispatchDate}
-        onPick={(lines) => place(position, lines)}
+        onPick={(picked) => place(position, picked)}
       />
     </>
   );

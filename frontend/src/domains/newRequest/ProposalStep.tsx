@@ -22,14 +22,20 @@ export type ChosenProduct = Pick<ProductTotals, "id"> & Partial<ProductTotals>;
 interface ProposalStepProps {
   product: ChosenProduct;
   dispatchDate: Day;
+  otherLines: DraftLine[];
   onPick(lines: DraftLine[]): void;
 }
 
 /** Takes a quantity of one product, and shows which batches it would come from. */
-export function ProposalStep({ product, dispatchDate, onPick }: ProposalStepProps): ReactNode {
+export function ProposalStep({
+  product,
+  dispatchDate,
+  otherLines,
+  onPick,
+}: ProposalStepProps): ReactNode {
   const [quantity, setQuantity] = useState("");
   const [cartons] = useDebounce(cartonsIn(quantity), TYPING_PAUSE_MS);
-  const live = useProposal(product.id, { quantity: cartons, dispatchDate });
+  const live = useProposal(product.id, { quantity: cartons, dispatchDate }, otherLines);
   // Never the lines for an earlier keystroke.
   const lines = (cartons === cartonsIn(quantity) && live.data?.lines) || [];
   const fault =
@@ -73,7 +79,7 @@ export function ProposalStep({ product, dispatchDate, onPick }: ProposalStepProp
                   text={
                     proposal.lines.length === LIMITS.groupLines
                       ? `One form takes at most ${LIMITS.groupLines} batches. Ask for the rest in another.`
-                      : "This is all that is available in lots that have not expired."
+                      : "That is all there is, leaving out expired lots and those already in the form."
                   }
                 />
               )}

@@ -4,15 +4,22 @@ import { useCallback, useState, type ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { FailureCallout } from "@/components/Callout";
 import { Footer, ScrollBody } from "@/components/Frame";
+import { LeaveGuard } from "@/components/LeaveGuard";
 import { WriteButton } from "@/components/WriteButton";
 import { showCartons } from "@/services/wording";
 import { DeliveryFields } from "./DeliveryFields";
 import { blankDraft, cartonsIn, draftSchema, type Draft } from "./draft";
-import { LeaveGuard } from "./LeaveGuard";
 import { LineList } from "./LineList";
 import { useSending } from "./useSending";
 
 const resolver = standardSchemaResolver(draftSchema);
+
+const SAFE_TO_RESEND = " Sending again from here cannot make a second request.";
+const LEAVING_IN_DOUBT = {
+  title: "Leave without an answer?",
+  text: "The warehouse may already have this request. Look under Requests before you raise it again.",
+  leaveLabel: "Leave",
+};
 
 export function RequestForm({
   start,
@@ -36,9 +43,10 @@ export function RequestForm({
     quantity: cartonsIn(line.quantity),
   }));
   const cartons = lines.reduce((sum, line) => sum + line.quantity, 0);
+  const { isDirty } = form.formState;
+  const mayBeMade = isInDoubt || isSent || send.isBusy;
   // The missing cartons may be this very request's. Only sending it again can tell.
-  const mayBeOurOwn = isInDoubt || isSent || send.isBusy;
-  const shortLines = mayBeOurOwn
+  const shortLines = mayBeMade
     ? []
     : findShortLines(lines, (batchId) => available[batchId] ?? Infinity);
 
@@ -53,7 +61,13 @@ export function RequestForm({
         />
         <DeliveryFields form={form} />
       </ScrollBody>
-      <Footer above={<FailureCallout failure={send.failure} />}>
+      <Footer
+        above={
+          <FailureCallout
+            failure={send.failure && `${send.failure}${isInDoubt ? SAFE_TO_RESEND : ""}`}
+          />
+        }
+      >
         <WriteButton
           grow
           label={cartons > 0 ? `Request ${showCartons(cartons)}` : "Send request"}
@@ -61,7 +75,10 @@ export function RequestForm({
           disabled={shortLines.length > 0}
         />
       </Footer>
-      <LeaveGuard isOn={form.formState.isDirty && !isSent} />
+      <LeaveGuard
+        isOn={(isDirty || mayBeMade) && !isSent}
+        {...(mayBeMade ? LEAVING_IN_DOUBT : { title: "Discard this request?" })}
+      />
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { Batch, Day, ProductTotals } from "@lotbay/contract";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { BigNoteProps } from "@/components/BigNote";
+import { ConnectionStrip } from "@/components/ConnectionStrip";
 import { ItemRow } from "@/components/ItemRow";
 import { byId, LongList, type EntryProps } from "@/components/LongList";
 import { SearchBox } from "@/components/SearchBox";
@@ -27,6 +28,7 @@ export interface PickerStep {
 interface StockPickerProps extends SheetState {
   step: PickerStep;
   dispatchDate: Day;
+  otherLines: DraftLine[];
   onStep(step: PickerStep): void;
   /** A line has no quantity when only its batch was chosen. */
   onPick(lines: DraftLine[]): void;
@@ -90,6 +92,7 @@ function StockChoices({ step: { byProduct }, onStep, onPick }: StockPickerProps)
         chosen={byProduct}
         onChoose={(value) => onStep({ byProduct: value })}
       />
+      <ConnectionStrip live={byProduct ? products : batches} />
       <View style={styles.search}>
         <SearchBox
           label={byProduct ? "Search product" : "Search product or batch"}
@@ -123,8 +126,6 @@ export function StockPicker(props: StockPickerProps): ReactNode {
     isOpen,
     onClose,
     step: { product },
-    dispatchDate,
-    onPick,
   } = props;
   return (
     <Sheet
@@ -133,11 +134,7 @@ export function StockPicker(props: StockPickerProps): ReactNode {
       onClose={onClose}
       title={product ? (product.name ?? "How many cartons?") : "What to ship"}
     >
-      {product ? (
-        <ProposalStep product={product} dispatchDate={dispatchDate} onPick={onPick} />
-      ) : (
-        <StockChoices {...props} />
-      )}
+      {product ? <ProposalStep {...props} product={product} /> : <StockChoices {...props} />}
     </Sheet>
   );
 }

@@ -77,5 +77,5 @@ const useStyles = paletteStyles((palette) => ({
     padding: space.sm,
     paddingLeft: space.md,
   },
-  name: { flexGrow: 1, flexBasis: "60%" },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: "60%" },
 }));

@@ -1,11 +1,12 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { LIMITS } from "@lotbay/contract";
 import { passwordChangeSchema } from "@lotbay/contract/schemas";
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { FailureCallout } from "@/components/Callout";
 import { SecretField, thenFocus } from "@/components/Field";
 import { Footer, ScrollBody } from "@/components/Frame";
+import { LeaveGuard } from "@/components/LeaveGuard";
 import { Page } from "@/components/Page";
 import { Words } from "@/components/Words";
 import { WriteButton } from "@/components/WriteButton";
@@ -21,12 +22,14 @@ export function NewPasswordScreen(): ReactNode {
     resolver: standardSchemaResolver(passwordChangeSchema),
     defaultValues: { currentPassword: "", newPassword: "" },
   });
+  const [isChanged, setChanged] = useState(false);
   const save = useFormAction(form, async (change) => {
     await api.changePassword(change);
     feel("success");
     toast("Your password is changed.");
-    goBack();
+    setChanged(true);
   });
+  useEffect(() => void (isChanged && goBack()), [isChanged]);
 
   return (
     <Page
@@ -56,6 +59,7 @@ export function NewPasswordScreen(): ReactNode {
       <Footer above={<FailureCallout failure={save.failure} />}>
         <WriteButton grow label="Change password" action={save} />
       </Footer>
+      <LeaveGuard isOn={form.formState.isDirty && !isChanged} title="Leave without changing it?" />
     </Page>
   );
 }

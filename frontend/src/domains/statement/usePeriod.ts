@@ -1,4 +1,4 @@
-import { dayIn, type Day, type Period } from "@lotbay/contract";
+import { dayIn, isTimeZone, type Day, type Period } from "@lotbay/contract";
 import { periodSchema } from "@lotbay/contract/schemas";
 import { useLocalSearchParams } from "expo-router";
 import { RANGE_PRESETS } from "@/components/RangeChooser";
@@ -9,7 +9,8 @@ import { localDay } from "@/services/wording";
 export function usePeriod(): { period: Period; today: Day; fault?: string } {
   const { from, to } = useLocalSearchParams<Partial<Period>>();
   const timeZone = useAccount().data?.warehouseTimeZone;
-  const today = timeZone ? dayIn(timeZone, new Date()) : localDay();
+  // A phone's own table of zones may be older than the server's.
+  const today = timeZone && isTimeZone(timeZone) ? dayIn(timeZone, new Date()) : localDay();
   const asked = (from ?? to) ? periodSchema.safeParse({ from, to }) : undefined;
   return {
     period: asked?.data ?? RANGE_PRESETS["This month"](today),

@@ -1,14 +1,26 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useState, type ReactNode } from "react";
-import { ActionButton } from "@/components/ActionButton";
-import { Sheet, SheetBody } from "@/components/Sheet";
-import { Words } from "@/components/Words";
 import { holdPage } from "@/platform/window";
 import { goBack } from "@/routing/navigation";
+import { ActionButton } from "./ActionButton";
+import { Sheet, SheetBody } from "./Sheet";
+import { Words } from "./Words";
+
+interface LeaveGuardProps {
+  isOn: boolean;
+  title: string;
+  text?: string;
+  leaveLabel?: string;
+}
 
 /** Asks before a half-filled form is left, whichever way the user leaves. */
-export function LeaveGuard({ isOn }: { isOn: boolean }): ReactNode {
+export function LeaveGuard({
+  isOn,
+  title,
+  text = "What you have entered will be lost.",
+  leaveLabel = "Discard",
+}: LeaveGuardProps): ReactNode {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<{ go(): void; isConfirmed?: boolean }>();
   const stay = (): void => setLeaving(undefined);
@@ -21,10 +33,17 @@ export function LeaveGuard({ isOn }: { isOn: boolean }): ReactNode {
     () => (isGuarding ? holdPage(() => setLeaving({ go: goBack })) : undefined),
     [isGuarding]
   );
-  useEffect(() => void (leaving?.isConfirmed && leaving.go()), [leaving]);
+  // iOS can freeze when a sheet is up during a screen's transition. So there is no swipe back
+  // while guarding, and the screen leaves only once the sheet has gone.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !isGuarding }), [navigation, isGuarding]);
 
   return (
-    <Sheet title="Discard this request?" isOpen={leaving !== undefined} onClose={stay}>
+    <Sheet
+      title={title}
+      isOpen={isGuarding && leaving !== undefined}
+      onClose={stay}
+      onGone={() => leaving?.isConfirmed && leaving.go()}
+    >
       <SheetBody
         buttons={
           <>
@@ -32,13 +51,13 @@ export function LeaveGuard({ isOn }: { isOn: boolean }): ReactNode {
             <ActionButton
               grow
               danger
-              label="Discard"
+              label={leaveLabel}
               onPress={() => leaving && setLeaving({ ...leaving, isConfirmed: true })}
             />
           </>
         }
       >
-        <Words ink="quiet">What you have entered will be lost.</Words>
+        <Words ink="quiet">{text}</Words>
       </SheetBody>
     </Sheet>
   );
