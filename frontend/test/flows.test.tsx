@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { notificationAsync } from "expo-haptics";
 import { shareAsync } from "expo-sharing";
-import { AccessibilityInfo, Modal, RefreshControl, Share } from "react-native";
+import { AccessibilityInfo, Modal, Platform, RefreshControl, Share } from "react-native";
 import { newPhone, press, type, wait } from "./phone";
 
 async function signedInPhone() {
@@ -60,6 +60,13 @@ describe("signing in", () => {
     expect(await screen.findByRole("heading", { name: request.dispatchId })).toBeOnTheScreen();
   });
 
+  test("a lotbay:// link opened while signed in leads straight there", async () => {
+    const { start, user } = await signedInPhone();
+    const request = await user.request(await user.addBatch(), 5);
+    await start(`lotbay://requests/${request.id}`);
+    expect(await screen.findByRole("heading", { name: request.dispatchId })).toBeOnTheScreen();
+  });
+
   test("an inactive user is signed out on the next call", async () => {
     const { stage, user, device } = await signedInPhone();
     await stage.deactivate(user.email);
@@ -98,7 +105,7 @@ describe("requests", () => {
     await shown("Discard this request?");
     const sheet = screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible);
     await press("Discard");
-    act(() => sheet.props.onDismiss?.());
+    if (Platform.OS === "ios") fireEvent(sheet, "dismiss");
     await shown("Available cartons");
   });
 

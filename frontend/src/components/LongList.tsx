@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
-import { useCallback, useDeferredValue, useEffect, useRef, type ReactNode } from "react";
+import { useCallback, useEffect, useRef, type ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { Divider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -63,9 +63,8 @@ function ListEnd({ list }: { list: LiveList<unknown> }): ReactNode {
 
 /** A list of any length from the server, in all its states. */
 export function LongList<Item>(props: LongListProps<Item>): ReactNode {
-  const { Entry, columns, idOf, openId, onOpen, header, whenEmpty, isSearch, narrow } = props;
-  // New rows are drawn in the background, so that typing and scrolling go first.
-  const list = useDeferredValue(props.list);
+  // `list` must not be deferred: FlashList changes its layouts while rendering, and throws if that render waits.
+  const { list, Entry, columns, idOf, openId, onOpen, header, whenEmpty, isSearch, narrow } = props;
   const look = columns ? "rows" : props.look;
   const styles = useStyles();
   const isWide = useIsWide();

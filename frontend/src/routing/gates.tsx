@@ -1,9 +1,10 @@
-import { Redirect, Stack, useGlobalSearchParams, useUnstableGlobalHref } from "expo-router";
+import { Redirect, Stack, useGlobalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useMotion } from "@/hooks/useMotion";
 import { screenBehind } from "@/platform/window";
 import { useSignIn } from "@/store/session";
 import { later } from "./later";
+import { useAddress } from "./useAddress";
 
 const Shell = later("ShellLayout");
 
@@ -21,7 +22,7 @@ export function ScreenStack(): ReactNode {
 
 function GoSignIn(): ReactNode {
   // Read once, since the address changes as we leave it.
-  const [next] = useState(useUnstableGlobalHref());
+  const [next] = useState(useAddress());
   const startsAfresh = useSignIn((state) => state.leftOnPurpose) || next === "/";
   return <Redirect href={{ pathname: "/sign-in", params: startsAfresh ? {} : { next } }} />;
 }
