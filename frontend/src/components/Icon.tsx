@@ -4,7 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { usePalette, type Ink, type Tone } from "@/theme/palette";
 import { corner } from "@/theme/scales";
 
-export type Glyph = IoniconsIconName;
+/** The font that browsers get has no logos and no sharp variants. */
+export type Glyph = Exclude<IoniconsIconName, `logo-${string}` | `${string}-sharp`>;
 
 /** Icons only decorate: their meaning is always in words beside them, or in their control's name. */
 export function Icon({

@@ -1,5 +1,4 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- so that each build ships only its own format */
-import ionicons from "@react-native-vector-icons/ionicons/fonts/Ionicons.ttf";
 import { Asset } from "expo-asset";
 import { loadAsync } from "expo-font";
 import { Platform } from "react-native";
@@ -39,11 +38,11 @@ export const prepareFonts: () => Promise<void> = Platform.select({
       declareFace(FONT_FAMILIES[name], latin, face);
       declareFace(FONT_FAMILIES[name], extended, { ...face, unicodeRange: LATIN_EXTENDED });
     }
-    declareFace("Ionicons", ionicons, { display: "block" });
+    declareFace("Ionicons", require("../../assets/fonts/Ionicons.woff2"), { display: "block" });
   },
   default: () =>
     loadAsync({
-      Ionicons: ionicons,
+      Ionicons: require("@react-native-vector-icons/ionicons/fonts/Ionicons.ttf"),
       [FONT_FAMILIES.regular]: require("../../assets/fonts/Inter_400Regular.ttf"),
       [FONT_FAMILIES.medium]: require("../../assets/fonts/Inter_500Medium.ttf"),
       [FONT_FAMILIES.semibold]: require("../../assets/fonts/Inter_600SemiBold.ttf"),
