@@ -26,11 +26,16 @@ export function BigNote({ icon, title, text, step }: BigNoteProps): ReactNode {
           {text}
         </Words>
       )}
-      {step && <ActionButton look="outlined" {...step} />}
+      {step && (
+        <Column style={styles.step}>
+          <ActionButton look="outlined" {...step} />
+        </Column>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   note: { alignItems: "center", paddingVertical: space.huge, paddingHorizontal: space.sm },
+  step: { marginTop: space.sm, minWidth: 180, maxWidth: "100%" },
 });

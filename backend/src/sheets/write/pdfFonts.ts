@@ -28,14 +28,24 @@ function setByCharacter(font: Font): Font {
   function layout(text: string): object {
     // Only shaping can place a combining accent.
     if (/\p{M}/u.test(text)) return font.layout(text);
-    const glyphs: Glyph[] = [];
+    const glyphs = Array.of<Glyph>();
     for (const character of text) glyphs.push(...glyphsOf(character));
     return new PlainRun(glyphs);
   }
   return Object.create(font, { layout: { value: layout } });
 }
 
-type Position = Record<"xAdvance" | "yAdvance" | "xOffset" | "yOffset", number>;
+/**
+ * Millions of these and of glyph lists are made, so neither is written as a literal. V8 sometimes
+ * decides that a literal's objects are long-lived, and then lets 100 MB of them pile up.
+ */
+class Position {
+  yAdvance = 0;
+  xOffset = 0;
+  yOffset = 0;
+
+  constructor(public xAdvance: number) {}
+}
 
 /** What PDFKit needs of a run of glyphs. It rescales the positions, and the width must follow. */
 class PlainRun {
@@ -45,12 +55,7 @@ class PlainRun {
 
   /** Made only for a run that is drawn: most are only measured. */
   get positions(): Position[] {
-    return (this.#positions ??= this.glyphs.map(({ advanceWidth }) => ({
-      xAdvance: advanceWidth,
-      yAdvance: 0,
-      xOffset: 0,
-      yOffset: 0,
-    })));
+    return (this.#positions ??= this.glyphs.map(({ advanceWidth }) => new Position(advanceWidth)));
   }
 
   get advanceWidth(): number {
