@@ -29,6 +29,7 @@ const GOOD = {
   ...desk.delivery({ batchId: batch.id, quantity: 1, dispatchDate: "2026-07-16", timeZone: "UTC" }),
   ...{ buyerName: "Corner Market", referenceNo: "PO-7", instructions: "Gate 2", note: "Too late" },
   ...{ reason: "No slot", destination: "Dock 3", transport: "Van", dispatchedAt: at("08:04") },
+  except: "1,2",
   lines: [{ batchId: batch.id, quantity: 1 }],
   invoices: [{ number: "INV-1", amount: "1.50", issuedAt: "2026-07-01", paid: false }],
   asOf: at("07:00"),

@@ -68,7 +68,11 @@ export const productQuerySchema = z.object({
 export const proposalQuerySchema = z.object({
   quantity: z.coerce.number<number>().pipe(quantityField),
   dispatchDate: dayField.optional().describe("Lots that expire before this day are passed over"),
-  except: z.string().optional().describe("Comma-separated ids of batches to pass over"),
+  except: z
+    .string()
+    .regex(/^[\w,-]{0,1000}$/, "Give at most 50 batch ids, with commas between them")
+    .optional()
+    .describe("Comma-separated ids of batches to pass over"),
 });
 
 export const proposalSchema = z.object({
